@@ -1,0 +1,38 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@shopify',
+  '@likashefqet',
+  'standard-navigation',
+];
+
+const node = (displayName, folder) => ({
+  displayName,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${folder}/**/*.test.js`],
+  modulePathIgnorePatterns: ['<rootDir>/(bench|.cache)/'],
+});
+
+const phone = (displayName) => ({
+  displayName,
+  preset: `jest-expo/${displayName}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.{js,jsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/(bench|.cache)/'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    node('rules', 'unit'),
+    phone('ios'),
+    phone('android'),
+    node('server', 'server'),
+    node('bundles', 'bundles'),
+  ],
+};
