@@ -1,0 +1,37 @@
+export const plans = {
+  title: 'Plan',
+  name: { free: 'Free', professional: 'Professional', premium: 'Premium' },
+  current: 'Current plan',
+  choose: 'Choose %{plan}',
+  changed: 'You are on %{plan}',
+  notForSale: 'Buying a plan is not available in this build.',
+  upgrade: {
+    title: 'Upgrade to %{plan}',
+    atTop: 'Plan limit reached',
+    action: 'See plans',
+    later: 'Not now',
+    kept: 'Everything you have saved stays as it is.',
+    askAdmin: 'Ask an admin of this workspace to upgrade.',
+  },
+  need: {
+    invoicesPerMonth: 'Free includes 3 invoices a month, and this month’s are used.',
+    projects: 'Free includes 3 projects. Archive one, or upgrade for as many as you need.',
+    seats: 'Every seat on your plan is taken. Removing a member or an invitation frees one.',
+    sync: 'Cloud sync, the client portal and e-mail come with Professional.',
+    video: 'Video evidence comes with Professional.',
+    branding: 'Your logo, colors and choice of template come with Professional.',
+    team: 'A team of up to 10 comes with Professional.',
+    roleControls: 'Changing roles and managing access per member come with Premium.',
+    expenses: 'Expense tracking comes with Premium.',
+    location: 'Photos carry the date and time on every plan. Coordinates come with Premium.',
+    analytics: 'Profit and loss, charts and report PDFs come with Premium.',
+  },
+  readOnly: {
+    projects:
+      'This project is read-only: Free keeps your 3 oldest projects editable. Archive one of those, or upgrade.',
+    invoicesPerMonth:
+      'This invoice is read-only: Free keeps the first 3 invoices of each month editable. You can still share it and record payments.',
+    seats:
+      'You have read-only access, because this workspace has more members than its plan has seats.',
+  },
+};

@@ -1,0 +1,1 @@
+export const sync = { notArrived: 'This file has not reached this device yet.' };

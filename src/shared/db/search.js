@@ -1,0 +1,22 @@
+const PLAIN = { ł: 'l', ø: 'o', đ: 'd', ß: 'ss', '’': "'" };
+
+/** Lower case without accents, because SQLite's own matching folds ASCII only. */
+export const foldText = (text) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[łøđß’]/g, (letter) => PLAIN[letter]);
+
+/** A condition that holds when every typed word is found in one of the `searchText` columns. */
+export function searchCondition(typed, ...columns) {
+  const words = foldText(typed ?? '')
+    .split(/\s+/)
+    .filter(Boolean)
+    .slice(0, 12);
+  const anyColumn = `(${columns.map((column) => `instr(${column}, ?)`).join(' or ')})`;
+  return {
+    sql: words.map(() => anyColumn).join(' and ') || '1',
+    params: words.flatMap((word) => columns.map(() => word)),
+  };
+}

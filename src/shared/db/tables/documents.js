@@ -1,0 +1,87 @@
+import { LIMITS } from '#invoicing/limits.js';
+import {
+  cents,
+  day,
+  decimal,
+  fixed,
+  id,
+  instant,
+  integer,
+  json,
+  listOf,
+  name,
+  note,
+  oneOf,
+  required,
+  serverOwned,
+  text,
+} from '../columns';
+import { settledColumns } from './payments';
+
+const number = text(40);
+
+export const documentTables = {
+  documents: {
+    audience: 'admin',
+    columns: {
+      kind: required(fixed(oneOf('estimate', 'invoice'))),
+      // Null while the document has only its provisional number. On Free the device sets it.
+      number: serverOwned(number),
+      provisionalNumber: fixed(number),
+      previousNumber: serverOwned(number),
+      // The device's calendar day at creation, which the Free limit counts by.
+      createdOn: required(fixed(day)),
+      clientId: required(id),
+      projectId: id,
+      issueDate: required(day),
+      termsDays: required(integer),
+      taxRate: required(decimal),
+      depositPercent: decimal,
+      lateFeePercent: decimal,
+      notes: note,
+      // Each is { id, description, quantity, unitPrice, taxable, inventoryItemId }.
+      lines: listOf(LIMITS.lines),
+      evidenceIds: listOf(LIMITS.evidencePerDocument),
+      signatureFileId: id,
+      sourceEstimateId: fixed(id),
+    },
+    local: settledColumns,
+    label: (document) => document.number ?? document.provisionalNumber,
+    search: (document) => [document.number, document.provisionalNumber, document.previousNumber],
+    indexes: ['(kind, createdOn)', '(clientId)', '(projectId)'],
+  },
+
+  document_events: {
+    audience: 'admin',
+    mode: 'append',
+    columns: {
+      documentId: required(id),
+      // The first of each kind counts, except `restyled`, of which the last does.
+      kind: required(oneOf('sent', 'viewed', 'void', 'late_fee', 'waiver', 'restyled')),
+      day: required(day),
+      amount: cents,
+      // On `sent` and `restyled`: the look and business details that the document keeps.
+      look: json,
+    },
+    label: () => null,
+    indexes: ['(documentId)'],
+  },
+
+  signoffs: {
+    audience: 'admin',
+    mode: 'append',
+    columns: {
+      documentId: required(id),
+      signerName: required(name),
+      decision: required(oneOf('approved', 'declined')),
+      comment: note,
+      channel: required(oneOf('portal', 'in_person')),
+      signatureFileId: id,
+      signedAt: required(instant),
+      // The document's fields as the client saw them.
+      content: required(json),
+    },
+    label: (signoff) => signoff.signerName,
+    indexes: ['(documentId)'],
+  },
+};

@@ -1,0 +1,38 @@
+import { id, integer, oneOf, required, text } from '../columns';
+
+export const fileTables = {
+  files: {
+    audience: 'owner',
+    mode: 'append',
+    columns: {
+      ownerTable: required(
+        oneOf(
+          'evidence',
+          'documents',
+          'signoffs',
+          'payments',
+          'expenses',
+          'brandings',
+          'business_settings',
+        ),
+      ),
+      ownerId: required(id),
+      variant: required(
+        oneOf('original', 'stamped', 'print', 'thumb', 'signature', 'logo', 'receipt', 'check'),
+      ),
+      mime: required(text(100)),
+      bytes: required(integer),
+      sha256: required(text(64)),
+      width: integer,
+      height: integer,
+    },
+    local: {
+      // Null until the file is on this device.
+      localPath: text(400),
+      // Null for a file that another device made.
+      syncState: oneOf('local', 'uploading', 'synced', 'failed'),
+    },
+    workerMay: (file) => file.ownerTable === 'evidence',
+    indexes: ['(ownerId, variant)'],
+  },
+};
