@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { t } from '../../src/i18n';
+import { usePullToSync } from '../../src/shared/sync/usePullToSync';
+import { themed } from '../../theme';
+import Empty from './Empty';
+import Loaded from './Loaded';
+
+function Gap() {
+  return <View style={useStyles().gap} />;
+}
+
+/**
+ * A list of cards from `useLocalPages`. `header` scrolls with it. With no rows it shows `empty`
+ * (the props of `Empty`) or, when `filtered`, that nothing matches.
+ */
+export default function PagedList({ query, renderRow, header, empty, filtered, ...props }) {
+  const styles = useStyles();
+  const noMatches = {
+    icon: 'search',
+    title: t('common.noMatches'),
+    message: t('common.noMatchesHint'),
+  };
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={
+        <Loaded query={query}>{() => <Empty {...(filtered ? noMatches : empty)} />}</Loaded>
+      }
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...usePullToSync()}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themed(({ space }) => ({
+  content: { padding: space.lg },
+  header: { gap: space.md, paddingBottom: space.md },
+  gap: { height: space.sm },
+}));

@@ -1,0 +1,45 @@
+import { ScrollView, View } from 'react-native';
+import { themed } from '../../theme';
+import Icon from './Icon';
+import Tap from './Tap';
+import Text from './Text';
+
+/** Underlined tabs within a screen, from `options` of `{ value, label, locked }`. */
+export default function TabStrip({ options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+      <View role="tablist" style={styles.tabs}>
+        {options.map(({ value: tab, label, locked }) => (
+          <Tap
+            key={tab}
+            role="tab"
+            aria-selected={tab === value}
+            onPress={() => onChange(tab)}
+            style={[styles.tab, tab === value && styles.chosen]}
+          >
+            <Text variant="small" weight="semibold" color={tab === value ? 'link' : 'secondary'}>
+              {label}
+            </Text>
+            {locked && <Icon name="lock" size={13} />}
+          </Tap>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themed(({ colors, size, space }) => ({
+  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
+  tab: {
+    minHeight: size.row,
+    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.link },
+}));

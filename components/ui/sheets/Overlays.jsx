@@ -1,0 +1,32 @@
+import { useEffect, useId } from 'react';
+import { useOverlays } from '../../../src/shared/feedback/feedback';
+import QuestionSheet from './QuestionSheet';
+import Toast from './Toast';
+import UpgradeSheet from './UpgradeSheet';
+
+/**
+ * Draws toasts, questions and the upgrade sheet. iOS shows a modal only from inside the topmost
+ * one, so the app and each open sheet have one of these, and the newest does the drawing.
+ */
+export default function Overlays({ onLeave }) {
+  const id = useId();
+  const { hosts, toast, question, upgrade } = useOverlays();
+
+  useEffect(() => {
+    useOverlays.setState((state) => ({ hosts: [...state.hosts, id] }));
+    return () =>
+      useOverlays.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  if (hosts[hosts.length - 1] !== id) return null;
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      {question ? (
+        <QuestionSheet {...question} />
+      ) : (
+        upgrade && <UpgradeSheet {...upgrade} onLeave={onLeave} />
+      )}
+    </>
+  );
+}
