@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Chips, ListCard, ListColumns, PagedList, Screen, SearchBox } from '../../components/ui';
+import { useClientPages } from '../../src/features/clients/queries';
+import { t } from '../../src/i18n';
+
+const FILTERS = [
+  { value: false, label: t('clients.current') },
+  { value: true, label: t('clients.archived') },
+];
+
+export default function ClientListScreen({ navigation }) {
+  const [archived, setArchived] = useState(false);
+  const [search, setSearch] = useState('');
+  const clients = useClientPages({ archived, search });
+  return (
+    <Screen
+      scroll={false}
+      width="wide"
+      title={t('clients.title')}
+      action={{ title: t('clients.new'), onPress: () => navigation.navigate('NewClient') }}
+    >
+      <PagedList
+        query={clients}
+        filtered={Boolean(search)}
+        empty={
+          archived
+            ? { icon: 'archive', title: t('clients.emptyArchived') }
+            : { icon: 'book', title: t('clients.empty'), message: t('clients.emptyHint') }
+        }
+        header={
+          <>
+            <Chips
+              label={t('clients.title')}
+              options={FILTERS}
+              value={archived}
+              onChange={setArchived}
+            />
+            <SearchBox label={t('clients.search')} value={search} onChange={setSearch} />
+            {clients.data?.length > 0 && (
+              <ListColumns
+                title={t('clients.one')}
+                details={[t('clients.email'), t('clients.phone'), t('clients.address')]}
+              />
+            )}
+          </>
+        }
+        renderRow={({ id, name, email, phone, address }) => (
+          <ListCard
+            title={name}
+            details={[email, phone, address]}
+            onPress={() => navigation.navigate('Client', { id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import {
+  Chips,
+  ListCard,
+  ListColumns,
+  PagedList,
+  ReadOnlyNotice,
+  Screen,
+  SearchBox,
+  Text,
+} from '../../components/ui';
+import { checkRoomForProject } from '../../src/features/projects/api';
+import { useProjectCount, useProjectPages } from '../../src/features/projects/queries';
+import { t } from '../../src/i18n';
+import { useAccess, useStore } from '../../src/shared/query/storeContext';
+import { projectPill, statusChoices } from './projectStatus';
+
+const FILTERS = [{ value: 'open', label: t('common.all') }, ...statusChoices];
+
+export default function ProjectListScreen({ navigation }) {
+  const store = useStore();
+  const manages = useAccess().can('manageProjects');
+  const [status, setStatus] = useState('open');
+  const [search, setSearch] = useState('');
+  const projects = useProjectPages({ status, search });
+  const { data: count } = useProjectCount({ status, search });
+  const { data: total } = useProjectCount({});
+
+  const create = manages && {
+    title: t('projects.new'),
+    onPress: () => checkRoomForProject(store).then(() => navigation.navigate('NewProject')),
+  };
+  const header = total > 0 && (
+    <>
+      <ReadOnlyNotice />
+      <Chips
+        label={t('projects.statusLabel')}
+        options={FILTERS}
+        value={status}
+        onChange={setStatus}
+      />
+      <SearchBox label={t('projects.search')} value={search} onChange={setSearch} />
+      {count > 0 && (
+        <>
+          <Text variant="small" color="secondary">
+            {t('projects.count', { count })}
+          </Text>
+          <ListColumns
+            title={t('projects.one')}
+            details={[t('clients.one'), t('projects.siteAddress')]}
+            note={t('projects.tasksColumn')}
+            pill={t('projects.statusLabel')}
+          />
+        </>
+      )}
+    </>
+  );
+  const empty = total
+    ? { icon: 'filter', title: t('projects.emptyStatus') }
+    : {
+        icon: 'home',
+        title: t('projects.empty'),
+        message: t(manages ? 'projects.emptyHint' : 'projects.emptyForWorker'),
+        action: create,
+      };
+
+  return (
+    <Screen
+      root
+      scroll={false}
+      width="wide"
+      title={t('projects.title')}
+      action={total > 0 && create}
+    >
+      <PagedList
+        query={projects}
+        header={header}
+        empty={empty}
+        filtered={Boolean(search)}
+        renderRow={(project) => (
+          <ListCard
+            title={project.name}
+            pill={projectPill(project.status)}
+            details={[project.clientName, project.siteAddress]}
+            note={project.openTasks ? t('projects.openTasks', { count: project.openTasks }) : null}
+            onPress={() => navigation.navigate('Project', { id: project.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  getFocusedRouteNameFromRoute,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { navigationRef } from '../../components/navigation/navigationRef';
+import TabBar from '../../components/navigation/TabBar';
+import { t } from '../../src/i18n';
+import { useAccess } from '../../src/shared/query/storeContext';
+import { useTheme, useWide } from '../../theme';
+import { openTo, screens, tabs } from './routes';
+
+const Root = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+const linking = {
+  prefixes: ['ridgebook://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) },
+  },
+};
+
+function Tabs() {
+  const access = useAccess();
+  const wide = useWide();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (wide ? null : <TabBar {...props} />)}
+    >
+      {openTo(access, tabs).map(({ name, component, icon }) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ icon }} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** The entry of the side rail that the current screen was reached from. */
+function placeOf({ routes: [first, second] }) {
+  const inMenu = screens.some(({ name, menu }) => menu && name === second?.name);
+  return inMenu ? second.name : (getFocusedRouteNameFromRoute(first) ?? tabs[0].name);
+}
+
+/** Only the screens that the role may open exist, so no link or address reaches the others. */
+export default function Navigator({ onPlaceChange }) {
+  const access = useAccess();
+  const { dark, colors } = useTheme();
+  const base = dark ? DarkTheme : DefaultTheme;
+  const report = () => onPlaceChange(placeOf(navigationRef.getRootState()));
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      documentTitle={{ formatter: () => `${access.workspaceName} · ${t('common.appName')}` }}
+      onReady={report}
+      onStateChange={report}
+    >
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        <Root.Screen name="Tabs" component={Tabs} />
+        {openTo(access, screens).map(({ name, component, options }) => (
+          <Root.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

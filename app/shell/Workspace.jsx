@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import SideRail from '../../components/navigation/SideRail';
+import Overlays from '../../components/ui/sheets/Overlays';
+import DarkroomProvider from '../../providers/DarkroomProvider';
+import SyncProvider from '../../providers/SyncProvider';
+import WorkspaceProvider from '../../providers/WorkspaceProvider';
+import { useWide } from '../../theme';
+import WorkspaceBadge from '../branding/WorkspaceBadge';
+import { MenuContext } from '../more/menuContext';
+import SyncBanner from '../sync/SyncBanner';
+import Navigator from './Navigator';
+import { useMenu } from './useMenu';
+
+function Frame() {
+  const wide = useWide();
+  const menu = useMenu();
+  const [place, setPlace] = useState(null);
+  const groups = [menu.tabs, ...menu.groups.map(({ items }) => items)];
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, flexDirection: 'row' }}>
+      {wide && <SideRail header={<WorkspaceBadge />} groups={groups} current={place} />}
+      <View role="main" style={{ flex: 1 }}>
+        <SyncBanner />
+        <MenuContext value={menu.groups}>
+          <Navigator onPlaceChange={setPlace} />
+        </MenuContext>
+        <Overlays />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+/** Everything inside an open workspace. */
+export default function Workspace() {
+  return (
+    <WorkspaceProvider>
+      <SyncProvider>
+        <DarkroomProvider>
+          <Frame />
+        </DarkroomProvider>
+      </SyncProvider>
+    </WorkspaceProvider>
+  );
+}

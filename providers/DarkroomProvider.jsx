@@ -1,0 +1,3 @@
+export default function DarkroomProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export default function SyncProvider({ children }) {
+  return children;
+}
