@@ -1,5 +1,6 @@
 // Starts and describes the Supabase that the CLI runs on this computer.
-const { execFileSync } = require('node:child_process');
+const { execFileSync, spawnSync } = require('node:child_process');
+const { startMailSink } = require('./mailSink');
 const { ROOT } = require('./scratch');
 
 /** Runs the CLI. SUPABASE_CLI_FLAGS adds flags to every call, to address a separate instance. */
@@ -14,10 +15,34 @@ function supabaseStatus() {
   return JSON.parse(process.env.SUPABASE_STATUS);
 }
 
-/** Starts Supabase on an empty database with the migrations and the dev seed. */
-function startSupabase() {
-  cli(['start']);
-  cli(['db', 'reset']);
+/** Where the mail sink listens, and how functions reach this computer from where they run. */
+function network() {
+  const containers = spawnSync('docker', ['info'], { stdio: 'ignore' }).status === 0;
+  if (!containers) return { sinkHost: '127.0.0.1', secrets: { SMTP_HOST: '127.0.0.1' } };
+  return {
+    // Only Docker Desktop forwards containers to loopback.
+    sinkHost: process.platform === 'linux' ? '0.0.0.0' : '127.0.0.1',
+    secrets: {
+      SMTP_HOST: 'host.docker.internal',
+      PORTAL_URL: 'http://127.0.0.1:54321/functions/v1/portal',
+    },
+  };
+}
+
+/**
+ * Starts Supabase afresh: the current functions with any further `secrets`, an empty database with
+ * the migrations and the dev seed, and a sink for the functions' e-mail.
+ */
+function startSupabase(secrets) {
+  const { sinkHost, secrets: addresses } = network();
+  cli(['stop']);
+  startMailSink(sinkHost, (port) => {
+    const mail = { SMTP_PORT: String(port), SMTP_FROM: 'mail@ridgebook.example' };
+    const env = { ...process.env, ...addresses, ...mail, ...secrets };
+    cli(['start'], { env });
+    cli(['db', 'reset'], { env });
+    return supabaseStatus().API_URL;
+  });
   return supabaseStatus();
 }
 
