@@ -1,1 +1,4 @@
-export const branding = {};
+export const branding = {
+  preview: 'Preview',
+  notCopied: 'The browser did not allow copying. Copy this by hand: %{message}',
+};
