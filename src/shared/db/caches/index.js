@@ -1,9 +1,15 @@
 // A cache holds results that lists and reports read. It is brought up to date at the end of each
-// transaction that wrote one of its `sources`, whether a user or a pull made the change.
-const caches = [];
+// transaction, whether a user or a pull made the change.
+import { refreshAccounts } from './accounts';
 
-export async function refreshCaches(tx, written) {
-  for (const { sources, refresh } of caches) {
-    if (sources.some((table) => written.has(table))) await refresh(tx);
-  }
+const deferred = new WeakSet();
+
+/**
+ * Leaves this transaction's changes for the next one to settle, so that a pull of many pages does
+ * the work once. Until then a document that has just arrived has a null `status`.
+ */
+export const deferCaches = (tx) => deferred.add(tx);
+
+export async function refreshCaches(tx) {
+  if (!deferred.has(tx)) await refreshAccounts(tx);
 }

@@ -1,0 +1,3 @@
+export default function LedgerList({ header }) {
+  return header;
+}

@@ -1,0 +1,3 @@
+export { readAccount, readSettlement } from './accounts';
+export { fixLateFee, waiveLateFee } from './lateFees';
+export { recordPayment } from './record';
