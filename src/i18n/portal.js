@@ -1,1 +1,3 @@
-export const portal = {};
+import { uploads } from './uploads';
+
+export const portal = { uploads };

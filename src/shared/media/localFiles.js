@@ -3,18 +3,22 @@ import { mediaFolder } from '../db/memberships';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/svg+xml': 'svg', 'video/quicktime': 'mov' };
 
+export const extensionOf = (mime) => EXTENSIONS[mime] ?? mime.match(/\/(\w+)/)[1];
+
 /** Where a file row's bytes live on this device, relative to the app's folder. */
-export function pathOf(store, { id, mime }) {
-  const extension = EXTENSIONS[mime] ?? mime.match(/\/(\w+)/)[1];
-  return `${mediaFolder(store.membership)}/${id}.${extension}`;
-}
+export const pathOf = (store, { id, mime }) =>
+  `${mediaFolder(store.membership)}/${id}.${extensionOf(mime)}`;
 
 /**
  * Puts bytes into permanent storage and resolves to the values of their `files` row, which the
  * caller inserts with `ownerTable` and `ownerId` in the same write as the owner, after it.
  */
-export async function storeBytes(store, bytes, { variant, mime, width, height }) {
-  const file = { id: store.newId(), variant, mime, width, height, bytes: bytes.byteLength };
+export async function storeBytes(
+  store,
+  bytes,
+  { id = store.newId(), variant, mime, width, height },
+) {
+  const file = { id, variant, mime, width, height, bytes: bytes.byteLength };
   const localPath = pathOf(store, file);
   await store.files.write(localPath, bytes);
   return { ...file, sha256: await store.sha256(bytes), localPath, syncState: 'local' };

@@ -22,7 +22,8 @@ export const fileTables = {
       ),
       mime: required(text(100)),
       bytes: required(integer),
-      sha256: required(text(64)),
+      // Null only for a shot's original, between the shutter and its sealing.
+      sha256: text(64),
       width: integer,
       height: integer,
     },
@@ -31,8 +32,12 @@ export const fileTables = {
       localPath: text(400),
       // Null for a file that another device made.
       syncState: oneOf('local', 'uploading', 'synced', 'failed'),
+      sentBytes: integer,
+      // Why the upload failed; see `uploadQueue.js`.
+      problem: oneOf('interrupted', 'refused', 'tooLarge', 'damaged'),
     },
+    ready: (file) => file.sha256 !== null,
     workerMay: (file) => file.ownerTable === 'evidence',
-    indexes: ['(ownerId, variant)'],
+    indexes: ['(ownerId, variant)', "(createdAt) where syncState != 'synced'"],
   },
 };

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { Button, Meter, Row, Stack, Text } from '../../components/ui';
+import { t } from '../../src/i18n';
+import { useFormat } from '../../src/shared/format/useFormat';
+import { useStore } from '../../src/shared/query/storeContext';
+import { themed } from '../../theme';
+import { sizeLabel } from './sizeLabel';
+import { useRetry } from './useRetry';
+
+const ICONS = { video: 'video', signature: 'edit-3' };
+
+/** A photo or other file on its way up. One that was not sent says why, and can be retried or shared. */
+export default function UploadRow({ upload }) {
+  const styles = useStyles();
+  const store = useStore();
+  const format = useFormat();
+  const retry = useRetry();
+  const { ownerId, kind, projectName, since, state, problem, bytes, sentBytes } = upload;
+  const title = [t(`portal.uploads.kind.${kind}`), projectName].filter(Boolean).join(' · ');
+
+  return (
+    <View>
+      <Row
+        icon={ICONS[kind] ?? 'image'}
+        title={title}
+        detail={format.moment(since)}
+        value={sizeLabel(bytes - sentBytes, store.locale)}
+      />
+      {state === 'uploading' && (
+        <View style={styles.below}>
+          <Meter value={sentBytes} max={bytes} label={title} />
+        </View>
+      )}
+      {state === 'failed' && (
+        <Stack style={styles.below}>
+          <Text variant="small" color="danger">
+            {t(`portal.uploads.problem.${problem}`)}
+          </Text>
+          <Stack row>
+            <Button
+              variant="secondary"
+              icon="refresh-cw"
+              title={t('portal.uploads.retry')}
+              onPress={() => retry(ownerId)}
+              style={styles.button}
+            />
+          </Stack>
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed(({ space }) => ({
+  below: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  button: { flex: 1 },
+}));
