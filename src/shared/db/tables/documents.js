@@ -1,3 +1,4 @@
+import { OWING_STATUSES } from '#invoicing/ledger/status.js';
 import { LIMITS } from '#invoicing/limits.js';
 import {
   cents,
@@ -19,6 +20,10 @@ import {
 import { settledColumns } from './payments';
 
 const number = text(40);
+
+// SQLite uses a partial index only for a query that repeats its condition word for word.
+export const LISTED = 'deletedAt is null and status is not null';
+export const WITH_CLIENT = `status in (${OWING_STATUSES.map((status) => `'${status}'`)})`;
 
 export const documentTables = {
   documents: {
@@ -48,7 +53,24 @@ export const documentTables = {
     local: settledColumns,
     label: (document) => document.number ?? document.provisionalNumber,
     search: (document) => [document.number, document.provisionalNumber, document.previousNumber],
-    indexes: ['(kind, createdOn)', '(clientId)', '(projectId)'],
+    indexes: [
+      '(kind, createdOn)',
+      '(kind, cast(substr(number, 5) as integer))',
+      '(clientId, issueDate, createdAt)',
+      '(projectId, issueDate, createdAt)',
+      '(sourceEstimateId) where sourceEstimateId is not null',
+      // With the searched columns in it, a search reads no document's lines.
+      `(kind, issueDate, createdAt, clientId, projectId, searchText) where ${LISTED}`,
+      `(kind, status, issueDate, createdAt) where ${LISTED}`,
+      `(kind, issueDate, createdAt, dueDate) where ${LISTED} and ${WITH_CLIENT}`,
+    ],
+  },
+
+  // See src/features/documents/drafts.js.
+  document_drafts: {
+    sql: [
+      'create table if not exists {document_drafts} (start text primary key, typed text not null)',
+    ],
   },
 
   document_events: {

@@ -1,0 +1,22 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
+import { useStore } from '../../shared/query/storeContext';
+import { readDocument, readForEditor } from './api';
+import { listDrafts } from './drafts';
+import { countDocuments, listDocuments } from './lists';
+
+export const useDocumentPages = (filter, options) =>
+  useLocalPages('documents', filter, listDocuments, options);
+
+export const useDocumentCount = (filter) =>
+  useLocalQuery('documentCount', filter, countDocuments, { placeholderData: keepPreviousData });
+
+export const useDocument = (id) => useLocalQuery('document', id, readDocument);
+
+export const useDrafts = () => useLocalQuery('documentDrafts', null, listDrafts);
+
+/** Read once, past the store that notes tables: an open editor must not reload as it is typed in. */
+export function useEditorContent(start) {
+  const store = useStore();
+  return useLocalQuery('editorContent', start, () => readForEditor(store, start));
+}
