@@ -1,18 +1,89 @@
+import { renderDocument } from '#invoicing/paper/document.js';
+import { t } from '../../i18n';
+import { fileOf } from '../../shared/media/localFiles';
 import { dataUriOf } from '../../shared/media/openFile';
-import { currentLook } from '../branding/api';
+import { currentLook, readKeptLook } from '../branding/api';
+import { evidenceByIds } from '../evidence/api';
+import { readSettlement } from '../payments/api';
 
-/** A file row as a data URI, or null if it has not arrived on this device. */
-async function inlined(store, file) {
+const PHOTOS_AT_ONCE = 6;
+
+/** A file row as a data URI; null if there is no row, or its bytes have not arrived on this device. */
+export async function inlined(store, file) {
   try {
-    return file && (await dataUriOf(store, file));
+    return file ? await dataUriOf(store, file) : null;
   } catch (error) {
     if (error.code === 'notArrived') return null;
     throw error;
   }
 }
 
+const inlinedById = async (store, id) => inlined(store, await store.get('files', id));
+
 /** `look`, or today's, with its `logo` inlined and so ready for `paperOf`. */
 export async function lookWithImages(store, look) {
   const chosen = look ?? (await currentLook(store));
-  return { ...chosen, logo: await inlined(store, await store.get('files', chosen.logoFileId)) };
+  return { ...chosen, logo: await inlinedById(store, chosen.logoFileId) };
+}
+
+async function printCopies(store, evidence) {
+  const photos = {};
+  for (let start = 0; start < evidence.length; start += PHOTOS_AT_ONCE) {
+    const reading = evidence.slice(start, start + PHOTOS_AT_ONCE).map(async ({ id }) => {
+      photos[id] = { src: await inlined(store, await fileOf(store, id, 'print')) };
+    });
+    await Promise.all(reading);
+  }
+  return photos;
+}
+
+/** Going out is what fixes a late fee, so a paper shows the pending one as charged. */
+const asGoingOut = ({ pendingLateFee, ...settlement }) => ({
+  ...settlement,
+  lateFee: settlement.lateFee + pendingLateFee,
+  total: settlement.total + pendingLateFee,
+  balance: settlement.balance + pendingLateFee,
+});
+
+/** All that `renderDocument` takes but the look, with images inlined; null if there is no such document. */
+export async function readContent(store, documentId, { maxPhotos } = {}) {
+  const settlement = await readSettlement(store, documentId);
+  if (!settlement) return null;
+  const { document, signoff } = settlement;
+  const evidence = await evidenceByIds(store, document.evidenceIds.slice(0, maxPhotos));
+  return {
+    settlement: asGoingOut(settlement),
+    client: await store.get('clients', document.clientId),
+    project: await store.get('projects', document.projectId),
+    evidence,
+    images: {
+      signature: await inlinedById(store, document.signatureFileId),
+      signoff: await inlinedById(store, signoff?.signatureFileId),
+      photos: await printCopies(store, evidence),
+    },
+  };
+}
+
+function warningOf({ settlement: { document, signoff }, images }, look) {
+  const count = Object.values(images.photos).filter(({ src }) => !src).length;
+  const unsigned =
+    (document.signatureFileId && !images.signature) ||
+    (signoff?.signatureFileId && !images.signoff);
+  const sentences = [
+    count && t('branding.notArrived.photos', { count }),
+    look.logoFileId && !look.logo && t('branding.notArrived.logo'),
+    unsigned && t('branding.notArrived.signature'),
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
+}
+
+/**
+ * An invoice or estimate as `{ html, name, paper, warning }`, for `HtmlPage` and `sharePdf`; null if
+ * there is no such document. `warning` says which of its images have not arrived, or is null.
+ */
+export async function documentPaper(store, documentId) {
+  const content = await readContent(store, documentId);
+  if (!content) return null;
+  const look = await lookWithImages(store, await readKeptLook(store, documentId));
+  return { ...renderDocument({ ...content, look }), warning: warningOf(content, look) };
 }

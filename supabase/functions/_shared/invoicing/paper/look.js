@@ -5,6 +5,7 @@
 //   templateId, primaryColor, accentColor, photosPerRow, logoFileId, logoSize, logoTone
 //
 // Whoever renders it adds `logo`, the address of the image that `logoFileId` names.
+import { byRecorded } from '../ledger/order.js';
 import { planHas } from '../plans.js';
 import { PLAIN_COLORS } from './colors.js';
 import { usualPaper } from './sizes.js';
@@ -61,14 +62,11 @@ export const lookOf = ({ workspace, settings, branding }) => ({
   ...brandingOf(planHas(workspace.plan, 'branding') ? branding : null),
 });
 
-const inRecordedOrder = (a, b) =>
-  Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1);
-
 /**
  * The look that a document keeps, from its `document_events`: that of its last refresh, or else of
  * its first sending. Null if it has neither, and so follows today's look.
  */
 export function keptLook(events) {
-  const kept = events.filter((event) => event.look).sort(inRecordedOrder);
+  const kept = events.filter((event) => event.look).sort(byRecorded);
   return (kept.filter(({ kind }) => kind === 'restyled').pop() ?? kept[0])?.look ?? null;
 }

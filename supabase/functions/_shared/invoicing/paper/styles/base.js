@@ -38,7 +38,7 @@ body {
 
 .parties { flex-wrap: wrap; align-items: flex-start; gap: 1.4em 2em; }
 .party { flex: 1 1 10em; }
-.party .typed, .facts dt, .headline .detail { color: ${MUTED}; }
+.party .typed, .facts dt, .totals .memo, .headline .detail { color: ${MUTED}; }
 .facts > div, .totals > div { display: flex; justify-content: space-between; gap: 1.5em; }
 .facts > div + div { margin-top: .2em; }
 .facts dd { font-weight: 700; text-align: right; }
@@ -83,7 +83,8 @@ body {
 .sheet > .photos + .photos { margin-top: 1em; }
 .photo-row { gap: 1.2em 2%; align-items: flex-start; }
 .across-1 .photo { display: flex; gap: .5em 1.4em; width: 100%; align-items: flex-start; }
-.across-2 .photo { width: 49%; }
+.across-2 { column-gap: 5%; }
+.across-2 .photo { width: 47.5%; }
 .across-3 .photo { width: 32%; }
 .across-4 .photo { width: 23.5%; }
 .picture { display: block; flex: none; position: relative; overflow: hidden; background: #EEF0F3; }

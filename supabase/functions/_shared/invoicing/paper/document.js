@@ -1,0 +1,137 @@
+// The one renderer of invoices and estimates, for the preview, the PDF and the portal. It takes:
+//
+//   settlement  the ledger's, which holds the document as it stands and its sign-off
+//   client, project   their rows; the project may be null
+//   evidence    the attached rows, in any order
+//   look        see look.js, with `logo` filled in
+//   images      addresses: { signature, signoff, photos: { [evidenceId]: { src, href } } }. `src` is
+//               the stamped print copy, and `href` makes the picture a link. Any may be missing
+import { dayOf } from '../dates.js';
+import { paperOf } from './page.js';
+import {
+  detailed,
+  formatsOf,
+  letterhead,
+  notice,
+  parties,
+  passage,
+  signatures,
+  table,
+  totals,
+} from './parts.js';
+import { gallery } from './photos.js';
+import { summaryOf } from './summary.js';
+import { photosPerRowOf } from './templates.js';
+
+const PROVISIONAL = 'Draft: this number is provisional and will change.';
+
+const isPartlyTaxed = ({ lines, taxRate }) =>
+  Number(taxRate) > 0 && new Set(lines.map((line) => Boolean(line.taxable))).size > 1;
+
+function lineTable({ document, totals: { lineAmounts } }, { money, price, number }) {
+  const partlyTaxed = isPartlyTaxed(document);
+  return table({
+    columns: [
+      { title: 'Description', wide: true },
+      { title: 'Qty', figures: true },
+      { title: 'Unit price', figures: true },
+      { title: 'Amount', figures: true },
+    ],
+    rows: document.lines.map((line, index) => [
+      detailed(line.description, partlyTaxed && !line.taxable && 'Not taxed'),
+      number(line.quantity),
+      price(line.unitPrice),
+      money(lineAmounts[index]),
+    ]),
+  });
+}
+
+function sumRows(settlement, { money, number }) {
+  const { document, totals: work, lateFee, paid, writtenOff, deposit } = settlement;
+  const row = (label, cents, style) => ({ label, value: money(cents), style });
+  const taxBase = isPartlyTaxed(document) ? ` of ${money(work.taxable)}` : '';
+  const showsBalance = document.kind === 'invoice' || paid > 0;
+  return [
+    row('Subtotal', work.subtotal),
+    work.tax && row(`Tax (${number(document.taxRate)}%${taxBase})`, work.tax),
+    lateFee && row('Late fee', lateFee),
+    row('Total', settlement.total, showsBalance ? 'total' : 'due'),
+    deposit && row(`Deposit (${number(document.depositPercent)}%)`, deposit, 'memo'),
+    paid && row('Paid', -paid),
+    writtenOff && row('Written off', -writtenOff),
+    showsBalance && row('Balance due', settlement.balance, 'due'),
+  ];
+}
+
+const paymentTable = ({ payments }, { money, day }) =>
+  payments.length > 0 &&
+  table({
+    title: 'Payments',
+    columns: [
+      { title: 'Date' },
+      { title: 'Payment', wide: true },
+      { title: 'Amount', figures: true },
+    ],
+    rows: payments.map((line) => [day(line.day), line.label, money(line.amount)]),
+  });
+
+function termsText({ document, balance, lateFeeWaived }, look, { number }) {
+  const mayCharge = document.kind === 'estimate' || (balance > 0 && !lateFeeWaived);
+  const lateFee =
+    mayCharge &&
+    Number(document.lateFeePercent) > 0 &&
+    `A one-time late fee of ${number(document.lateFeePercent)}% applies to any balance unpaid after the due date.`;
+  return [lateFee, look.standardTerms].filter(Boolean).join('\n');
+}
+
+const signers = ({ settlement: { signoff }, look, images }, { day }) => [
+  images.signature && { image: images.signature, name: look.name, detail: 'Contractor' },
+  signoff && {
+    image: images.signoff,
+    name: signoff.signerName,
+    detail: `${signoff.decision === 'approved' ? 'Approved' : 'Declined'} on ${day(dayOf(signoff.signedAt))}`,
+  },
+];
+
+function attached({ evidenceIds }, evidence) {
+  const byId = new Map(evidence.map((item) => [item.id, item]));
+  return evidenceIds.map((id) => byId.get(id)).filter((item) => item && !item.deletedAt);
+}
+
+/** A document as `{ html, name, paper }`. `frame` holds `paperPage`'s `medium`, `head` and `after`. */
+export function renderDocument(input, frame) {
+  const { settlement, client, project, evidence, look, images } = input;
+  const { document } = settlement;
+  const formats = formatsOf(look);
+  const summary = summaryOf(settlement, look);
+  const isInvoice = document.kind === 'invoice';
+  const people = [
+    client && {
+      title: isInvoice ? 'Bill to' : 'Prepared for',
+      name: client.name,
+      lines: [client.address, client.phone, client.email],
+    },
+    project && { title: 'Job', name: project.name, lines: [project.siteAddress] },
+  ];
+  const asksForMoney = (isInvoice ? settlement.balance : settlement.depositDue) > 0;
+  const body = [
+    letterhead(look, summary),
+    notice(!document.number && PROVISIONAL),
+    parties({ ...summary, people }),
+    lineTable(settlement, formats),
+    totals(
+      sumRows(settlement, formats),
+      passage('How to pay', asksForMoney && look.paymentInstructions),
+    ),
+    paymentTable(settlement, formats),
+    passage('Notes', document.notes),
+    passage('Terms', termsText(settlement, look, formats)),
+    signatures(signers(input, formats)),
+    gallery(attached(document, evidence), images.photos ?? {}, photosPerRowOf(look)),
+  ];
+  const title = `${summary.title} ${summary.number} from ${look.name}`;
+  return paperOf({ ...frame, look, title, body });
+}
+
+/** The same, as HTML alone. */
+export const documentPage = (input, frame) => renderDocument(input, frame).html;
