@@ -1,11 +1,14 @@
-import { compare } from '#invoicing/ledger/order.js';
 import { settleAccount } from '#invoicing/ledger/settle.js';
+import { Refusal } from '../../../lib/errors';
+import { t } from '../../i18n';
 import { readAccountRows } from '../../shared/db/caches/accountRows';
+
+const accountOf = (clientId, rows) => ({ ...settleAccount(rows), clientId, rows });
 
 /** A client's account as of today; see `settleAccount`. It is current inside a transaction too. */
 export async function readAccount(reader, clientId) {
   const rows = (await readAccountRows(reader, [clientId])).get(clientId);
-  return { ...settleAccount({ ...rows, today: reader.today() }), clientId, rows };
+  return accountOf(clientId, { ...rows, today: reader.today() });
 }
 
 /** The account that a row of `documents` or `payments` belongs to; null if there is no such row. */
@@ -20,24 +23,36 @@ export async function readSettlement(reader, documentId) {
   return account?.settlements.get(documentId) ?? null;
 }
 
-/** Invoices that can take money, oldest first, with drafts after those that have gone out. */
-export const openInvoices = ({ settlements }) =>
-  [...settlements.values()]
-    .filter(({ document, balance }) => document.kind === 'invoice' && balance > 0)
-    .sort(
-      (a, b) =>
-        b.owing - a.owing ||
-        compare(a.document.issueDate, b.document.issueDate) ||
-        compare(a.document.createdAt, b.document.createdAt) ||
-        compare(a.document.number, b.document.number),
-    );
-
-/** Spreads `amount` over settlements in their order, as `{ documentId, amount }` for each. */
-export function spread(amount, settlements) {
-  let left = amount;
-  return settlements.map(({ document, balance }) => {
-    const share = Math.min(left, balance);
-    left -= share;
-    return { documentId: document.id, amount: share };
-  });
+/** `{ account, settlement }` for a document that money is about to be put on. */
+export async function readTarget(reader, documentId) {
+  const account = await readAccountOf(reader, 'documents', documentId);
+  const settlement = account && holderOf(account, documentId);
+  if (!settlement) throw new Refusal(t('common.error.gone'));
+  return { account, settlement };
 }
+
+/** `{ account, entry }` for an entry that is about to be corrected, which can happen only once. */
+export async function readStandingEntry(reader, id, kind) {
+  const account = await readAccountOf(reader, 'payments', id);
+  const entry = account?.entries.find((found) => found.id === id && (!kind || found.kind === kind));
+  if (!entry) throw new Refusal(t('common.error.gone'));
+  if (entry.state !== 'standing' || entry.kind === 'reversal') {
+    throw new Refusal(t('payments.error.reversed'));
+  }
+  return { account, entry };
+}
+
+/** The settlement that holds a document's money: for a converted estimate, its invoice's. */
+export const holderOf = ({ settlements }, documentId) =>
+  settlements.get(settlements.get(documentId)?.invoiceId ?? documentId);
+
+/** The account as it would stand with one more entry. */
+export function supposing({ clientId, rows }, { parts, ...values }) {
+  const entry = { ...values, groupId: 'supposed', createdAt: '9999-01-01T00:00:00Z' };
+  const added = parts.map((part, at) => ({ ...entry, ...part, id: `supposed ${at}` }));
+  return accountOf(clientId, { ...rows, payments: [...rows.payments, ...added] });
+}
+
+/** The account as it would stand had the entry never been made. */
+export const without = (account, { id, day, parts }) =>
+  supposing(account, { kind: 'reversal', reason: 'mistake', targetId: id, paidOn: day, parts });

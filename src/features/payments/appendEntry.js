@@ -1,4 +1,5 @@
 import { sumOf } from '#invoicing/ledger/order.js';
+import { moneyLabel } from '#invoicing/money.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
 import { numbersOf } from '../../shared/db/caches/accountRows';
@@ -10,9 +11,21 @@ export function checkAmount(amount) {
   if (problem) throw new Refusal(problem, { field: 'amount' });
 }
 
-function checkValues(tx, { paidOn, reference, note, detail }) {
-  if (paidOn > tx.today()) throw new Refusal(t('payments.error.future'), { field: 'paidOn' });
-  for (const [field, value] of Object.entries({ reference, note, ...detail })) {
+/** Refuses an amount above `max` with the message named by `problem`. */
+export function checkUpTo(tx, amount, max, problem) {
+  checkAmount(amount);
+  if (amount <= max) return;
+  const values = { max: moneyLabel(max, tx.access.currency, tx.locale) };
+  throw new Refusal(t(`payments.error.${problem}`, values), { field: 'amount' });
+}
+
+export function checkNotBefore(payment, day) {
+  if (day < payment.day) throw new Refusal(t('payments.error.beforePayment'), { field: 'paidOn' });
+}
+
+export function checkValues(reader, { paidOn, reference, note, why, detail }) {
+  if (paidOn > reader.today()) throw new Refusal(t('payments.error.future'), { field: 'paidOn' });
+  for (const [field, value] of Object.entries({ reference, note, why, ...detail })) {
     if (typeof value === 'string' && holdsCardNumber(value)) {
       throw new Refusal(t('payments.error.cardNumber'), { field });
     }
@@ -30,9 +43,14 @@ async function nextInstant(tx, clientId) {
 
 /**
  * Writes one entry, a row for each of its `parts` (`{ documentId, amount }`), and logs it once as
- * `action`, if there is one. Resolves to the entry's id.
+ * `action`, if there is one, naming the parts that it is `about`. Resolves to the entry's id.
  */
-export async function appendEntry(tx, account, { parts, paidOn = tx.today(), ...values }, action) {
+export async function appendEntry(
+  tx,
+  account,
+  { parts, about = parts.filter((part) => !part.kind), paidOn = tx.today(), ...values },
+  action,
+) {
   checkValues(tx, { ...values, paidOn });
   const { clientId } = account;
   const groupId = tx.newId();
@@ -43,12 +61,11 @@ export async function appendEntry(tx, account, { parts, paidOn = tx.today(), ...
     groupId,
     createdAt: await nextInstant(tx, clientId),
   };
-  const own = parts.filter((part) => !part.kind);
   const wording = {
     log: Boolean(action),
     action,
-    label: numbersOf(account, own) || (await tx.get('clients', clientId))?.name,
-    amount: sumOf(own, 'amount'),
+    label: numbersOf(account, about) || (await tx.get('clients', clientId))?.name,
+    amount: sumOf(about, 'amount'),
   };
 
   const [first, ...others] = parts;
@@ -56,3 +73,15 @@ export async function appendEntry(tx, account, { parts, paidOn = tx.today(), ...
   for (const part of others) await tx.insert('payments', { ...shared, ...part }, { log: false });
   return groupId;
 }
+
+const aimedAt = ({ id, amount, parts }) => ({ targetId: id, parts: [{ amount }], about: parts });
+
+/** One row reverses a whole entry, however many documents it was on. */
+export function appendReversal(tx, account, entry, { reason, paidOn, note }, action) {
+  const { method, reference, day } = entry;
+  const values = { reason, note, method, reference, paidOn: reason === 'mistake' ? day : paidOn };
+  return appendEntry(tx, account, { kind: 'reversal', ...aimedAt(entry), ...values }, action);
+}
+
+export const appendReview = (tx, account, entry, action) =>
+  appendEntry(tx, account, { kind: 'review', ...aimedAt(entry) }, action);

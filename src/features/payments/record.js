@@ -1,31 +1,76 @@
+import { likelyDuplicate } from '#invoicing/ledger/duplicates.js';
 import { sumOf } from '#invoicing/ledger/order.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
-import { openInvoices, readAccount, readAccountOf, spread } from './accounts';
-import { appendEntry, checkAmount } from './appendEntry';
+import { readAccount, readStandingEntry, readTarget, without } from './accounts';
+import { appendEntry, appendReversal, appendReview, checkAmount, checkValues } from './appendEntry';
+import { openInvoices, paidBy, spread } from './split';
 
-/** The parts that have an amount, and one more for whatever they leave as credit. */
-export function withRemainder(amount, shares) {
-  const parts = shares.filter((part) => part.amount > 0);
-  const left = amount - sumOf(parts, 'amount');
+/**
+ * Checks a payment before it is saved. Returns its `parts`, the `credit` that it would leave, and
+ * the `duplicate` that it seems to repeat, if any.
+ */
+export function planPayment(reader, account, { parts, ...values }) {
+  const { amount, detail, paidOn = reader.today() } = values;
+  checkAmount(amount);
+  checkValues(reader, values);
+  if (!values.method) throw new Refusal(t('common.field.required'), { field: 'method' });
+  if ((detail?.tendered ?? amount) < amount) {
+    throw new Refusal(t('payments.error.tendered'), { field: 'tendered' });
+  }
+
+  const shares = parts.filter((part) => part.documentId && part.amount > 0);
+  const left = amount - sumOf(shares, 'amount');
   if (left < 0) throw new Refusal(t('payments.error.overSplit'), { field: 'amount' });
-  return left ? [...parts, { documentId: null, amount: left }] : parts;
+  const all = left ? [...shares, { documentId: null, amount: left }] : shares;
+  return {
+    parts: all,
+    credit: Math.max(0, left - account.excess),
+    duplicate: likelyDuplicate({ ...values, day: paidOn, parts: all }, account.entries),
+  };
+}
+
+async function appendPayment(tx, account, { photo, distinct, ...payment }, action) {
+  const { parts } = planPayment(tx, account, payment);
+  const { amount, ...values } = payment;
+  const detail = photo ? { ...values.detail, photoFileId: photo.id } : values.detail;
+  const id = await appendEntry(tx, account, { ...values, kind: 'payment', detail, parts }, action);
+  if (photo && !photo.ownerId) {
+    await tx.insert('files', { ...photo, ownerTable: 'payments', ownerId: id });
+  }
+  if (distinct) await appendReview(tx, account, { id, amount });
+  return id;
 }
 
 /**
  * Records money received and resolves to the entry's id. Takes `amount` in cents, `method`, and
  * either `documentId` or `clientId`, whose invoices are paid oldest first unless `parts`
  * (`{ documentId, amount }`) say otherwise. What is left over becomes credit. Optional: `paidOn`
- * (today), `reference`, `note` and `detail`.
+ * (today), `reference`, `note`, `detail`, a check's `photo`, and `distinct` when the user has said
+ * that it is no duplicate.
  */
-export const recordPayment = (store, { clientId, documentId, amount, parts, ...values }) =>
+export const recordPayment = (store, { clientId, documentId, ...values }) =>
   store.write(async (tx) => {
-    checkAmount(amount);
-    const account = documentId
-      ? await readAccountOf(tx, 'documents', documentId)
-      : await readAccount(tx, clientId);
-    const targets = documentId ? [account?.settlements.get(documentId)] : openInvoices(account);
-    if (targets.includes(undefined)) throw new Refusal(t('common.error.gone'));
-    const split = withRemainder(amount, parts ?? spread(amount, targets));
-    return appendEntry(tx, account, { ...values, kind: 'payment', parts: split }, 'payment');
+    const { account, settlement } = documentId
+      ? await readTarget(tx, documentId)
+      : { account: await readAccount(tx, clientId) };
+    const parts =
+      values.parts ?? spread(values.amount, settlement ? [settlement] : openInvoices(account));
+    return appendPayment(tx, account, { ...values, parts }, 'payment');
+  });
+
+/** Reverses a mistaken payment and enters it again with `changes`. `why` is kept as the reason. */
+export const correctPayment = (store, id, { why, ...changes }) =>
+  store.write(async (tx) => {
+    const { account, entry } = await readStandingEntry(tx, id, 'payment');
+    const { amount, method, day: paidOn, reference, note, detail } = entry;
+    const values = { amount, method, paidOn, reference, note, detail, ...changes };
+    checkValues(tx, { why });
+    if (values.amount < entry.refunded) {
+      throw new Refusal(t('payments.error.belowRefunds'), { field: 'amount' });
+    }
+    const targetId = await appendReversal(tx, account, entry, { reason: 'mistake', note: why });
+    const before = without(account, entry);
+    const parts = values.parts ?? spread(values.amount, paidBy(before, entry));
+    return appendPayment(tx, before, { ...values, parts, targetId }, 'corrected');
   });

@@ -31,6 +31,7 @@ function entryOf(id, rows) {
     reversalId: null,
     cash: 0,
     refunded: 0,
+    refundedParts: [],
     excess: 0,
     flag: null,
   };
@@ -67,6 +68,7 @@ export function entriesOf(rows) {
       amount: entry.amount,
       parts: entry.parts,
       method: entry.method,
+      reference: entry.reference,
       cash: 0 - entry.cash,
     });
     const [reentry] = following(reversal, 'payment');
@@ -86,6 +88,7 @@ export function entriesOf(rows) {
     for (const refund of refundsOf(original).sort(byRecorded)) {
       if (refund.state !== 'standing') continue;
       latest.refunded += refund.amount;
+      latest.refundedParts.push(...refund.parts);
       refund.excess = Math.min(refund.amount, Math.max(0, latest.refunded - latest.amount));
     }
   }

@@ -145,6 +145,7 @@ export function replay(facts, steps) {
       const { charged, direct, credit, writtenOff } = book.posted;
       return {
         paid: direct + credit,
+        credited: credit,
         writtenOff,
         balance: charged - direct - credit - writtenOff,
         surplus: Math.max(0, surplusOn(book)),

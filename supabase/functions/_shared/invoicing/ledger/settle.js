@@ -30,6 +30,7 @@ import { stepsOf } from './steps.js';
  *   pendingLateFee  what the fee would be if the invoice went out today; in no other figure
  *   total           totals.total + lateFee
  *   paid, writtenOff, balance   these add up to `total`, and are all 0 once void or declined
+ *   credited        the part of `paid` that is applied credit
  *   surplus         money put on it that it could not take, which became credit
  *   deposit, depositDue         the deposit asked for, and what is missing from it
  *   dueDate, owing, overdue     null, false and false on an estimate

@@ -34,7 +34,11 @@ function forgivenSteps(refund) {
   return refund.forgiven.map(({ documentId, amount }) => {
     const owed = Math.min(excess, amount);
     excess -= owed;
-    return stepOf(refund, documentId, { entry: refund, writeOff: amount - owed });
+    return stepOf(refund, documentId, {
+      kind: 'write_off',
+      entry: refund,
+      writeOff: amount - owed,
+    });
   });
 }
 
