@@ -24,10 +24,13 @@ export const workspaceTables = {
       role: oneOf('admin', 'field'),
       status: oneOf('invited', 'active', 'removed'),
       invitedAt: instant,
+      inviteCode: text(11),
       inviteExpiresAt: instant,
       joinedAt: instant,
       lastSyncAt: instant,
     },
+    // Why this device's last try at mailing the invitation failed.
+    local: { mailProblem: text(500) },
     search: (member) => [member.name, member.email],
   },
 
