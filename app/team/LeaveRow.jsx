@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import { Card, FormSheet, Notice, Row, Text } from '../../components/ui';
+import { Refusal } from '../../lib/errors';
+import { leaveWorkspace, listDepartures } from '../../src/features/team/membership';
+import { t } from '../../src/i18n';
+import { rules } from '../../src/shared/forms/rules';
+import { useRuledForm } from '../../src/shared/forms/useRuledForm';
+import { useLocalQuery } from '../../src/shared/query/hooks';
+import { useStore } from '../../src/shared/query/storeContext';
+import SuccessorField from './SuccessorField';
+
+function LeaveSheet({ departure: { workspaceId, name, outcome, successors }, onClose }) {
+  const store = useStore();
+  const { data: count } = useLocalQuery(
+    'unsentOnLeaving',
+    null,
+    async (reader) => (await reader.first('select count(*) as count from {outbox}')).count,
+  );
+  const handsOver = outcome === 'handOver';
+  const form = useRuledForm(z.object({ successorId: rules.choice({ optional: !handsOver }) }), {
+    successorId: null,
+  });
+
+  async function leave({ successorId }) {
+    await leaveWorkspace(store, workspaceId, successorId);
+    await store.transaction((tx) =>
+      tx.run("update {members} set status = 'removed' where id = ?", [tx.memberId]),
+    );
+  }
+
+  return (
+    <FormSheet
+      destructive
+      title={t('team.leave.question', { name })}
+      saveTitle={t('team.leave.action')}
+      form={form}
+      onSave={leave}
+      onClose={onClose}
+    >
+      <Text color="secondary" align="center">
+        {t('team.leave.message')}
+      </Text>
+      {count > 0 && <Notice tone="warning" message={t('team.leave.unsent', { count })} />}
+      {handsOver && (
+        <Card>
+          <SuccessorField name="successorId" successors={successors} />
+        </Card>
+      )}
+    </FormSheet>
+  );
+}
+
+export default function LeaveRow() {
+  const store = useStore();
+  const [departure, setDeparture] = useState(null);
+
+  async function begin() {
+    const departures = await listDepartures(store);
+    const found = departures.find(({ workspaceId }) => workspaceId === store.workspaceId);
+    if (!found) throw new Refusal(t('common.error.gone'));
+    if (found.outcome === 'close') throw new Refusal(t('team.leave.alone'));
+    setDeparture(found);
+  }
+
+  return (
+    <>
+      <Row icon="user-minus" color="danger" title={t('team.leave.title')} onPress={begin} />
+      {departure && <LeaveSheet departure={departure} onClose={() => setDeparture(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pill, Row, Section } from '../../components/ui';
+import { setAssignments } from '../../src/features/team/assignments';
+import { useAssignedProjects } from '../../src/features/team/queries';
+import { t } from '../../src/i18n';
+import { useStore } from '../../src/shared/query/storeContext';
+import { projectPill } from '../projects/projectStatus';
+import ProjectsSheet from './ProjectsSheet';
+import { toggled } from './toggled';
+
+export default function MemberProjects({ memberId }) {
+  const navigation = useNavigation();
+  const store = useStore();
+  const [picking, setPicking] = useState(false);
+  const { data: projects } = useAssignedProjects(memberId);
+  if (!projects) return null;
+
+  const ids = projects.map(({ id }) => id);
+  function assign(picked) {
+    const [projectId, assigned] = toggled(ids, picked);
+    return setAssignments(store, [{ projectId, memberId, assigned }]);
+  }
+
+  return (
+    <>
+      <Section title={t('projects.title')} footer={!ids.length && t('team.member.noProjects')}>
+        <Row
+          icon="check-square"
+          color="link"
+          title={t('team.member.assign')}
+          onPress={() => setPicking(true)}
+        />
+        {projects.map(({ id, name, siteAddress, status }) => (
+          <Row
+            key={id}
+            title={name}
+            detail={siteAddress}
+            right={<Pill {...projectPill(status)} />}
+            onPress={() => navigation.navigate('Project', { id })}
+          />
+        ))}
+      </Section>
+      {picking && <ProjectsSheet value={ids} onPick={assign} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

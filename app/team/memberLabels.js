@@ -1,0 +1,28 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { nameOf } from '../../src/features/team/api';
+import { t } from '../../src/i18n';
+
+const A_MOMENT_MS = 2 * 60_000;
+
+export const rolePill = (role) => ({
+  label: t(`team.role.${role}`),
+  tone: role === 'admin' ? 'info' : 'success',
+  outlined: true,
+});
+
+/** A member as an option of a picker. */
+export const memberChoice = (member) => ({
+  value: member.id,
+  label: nameOf(member),
+  detail: [member.status === 'invited' && t('team.crew.invited'), member.name && member.email]
+    .filter(Boolean)
+    .join(' · '),
+});
+
+export const projectsLabel = ({ role, projectCount: count }) =>
+  role === 'admin' ? t('team.member.allProjects') : t('team.member.projects', { count });
+
+export const ago = (instant, now) =>
+  Date.parse(now) - Date.parse(instant) < A_MOMENT_MS
+    ? t('team.member.justNow')
+    : formatDistanceStrict(instant, now, { addSuffix: true });
