@@ -30,7 +30,7 @@ export default function SyncBadge({ ownerId, labelled = false, style }) {
   const answered = elsewhere && stored !== undefined;
   const state = answered ? (stored ? 'synced' : 'awaited') : standing.state;
   const percent = `${Math.floor((standing.sentBytes / standing.bytes) * 100)}%`;
-  const label = t(`portal.uploads.state.${state}`, { percent });
+  const label = t(`uploads.state.${state}`, { percent });
   const { icon, tone } = LOOKS[state];
 
   if (labelled) {
@@ -38,11 +38,7 @@ export default function SyncBadge({ ownerId, labelled = false, style }) {
       <Stack row gap="sm" style={style}>
         <Pill icon={icon} tone={tone} label={label} />
         {state === 'failed' && (
-          <Button
-            variant="secondary"
-            title={t('portal.uploads.retry')}
-            onPress={() => retry(ownerId)}
-          />
+          <Button variant="secondary" title={t('uploads.retry')} onPress={() => retry(ownerId)} />
         )}
       </Stack>
     );

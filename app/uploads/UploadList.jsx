@@ -13,9 +13,7 @@ export default function UploadList({ failed = false, count, title, footer }) {
       {uploads.map((upload) => (
         <UploadRow key={upload.ownerId} upload={upload} />
       ))}
-      {more > 0 && (
-        <Row color="link" title={t('portal.uploads.more', { more })} onPress={fetchNextPage} />
-      )}
+      {more > 0 && <Row color="link" title={t('uploads.more', { more })} onPress={fetchNextPage} />}
     </Section>
   );
 }

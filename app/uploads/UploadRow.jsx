@@ -1,7 +1,12 @@
 import { View } from 'react-native';
+import { dayOf } from '#invoicing/dates.js';
 import { Button, Meter, Row, Stack, Text } from '../../components/ui';
+import { shareFile } from '../../lib/share';
 import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
+import { extensionOf } from '../../src/shared/media/localFiles';
+import { localPathOf } from '../../src/shared/media/openFile';
+import { fileToRescue } from '../../src/shared/media/uploadQueue';
 import { useStore } from '../../src/shared/query/storeContext';
 import { themed } from '../../theme';
 import { sizeLabel } from './sizeLabel';
@@ -16,7 +21,13 @@ export default function UploadRow({ upload }) {
   const format = useFormat();
   const retry = useRetry();
   const { ownerId, kind, projectName, since, state, problem, bytes, sentBytes } = upload;
-  const title = [t(`portal.uploads.kind.${kind}`), projectName].filter(Boolean).join(' · ');
+  const title = [t(`uploads.kind.${kind}`), projectName].filter(Boolean).join(' · ');
+
+  async function share() {
+    const file = await fileToRescue(store, ownerId);
+    const name = `${title} ${dayOf(since)}.${extensionOf(file.mime)}`;
+    await shareFile({ path: await localPathOf(store, file), name, mime: file.mime });
+  }
 
   return (
     <View>
@@ -34,14 +45,21 @@ export default function UploadRow({ upload }) {
       {state === 'failed' && (
         <Stack style={styles.below}>
           <Text variant="small" color="danger">
-            {t(`portal.uploads.problem.${problem}`)}
+            {t(`uploads.problem.${problem}`)}
           </Text>
           <Stack row>
             <Button
               variant="secondary"
               icon="refresh-cw"
-              title={t('portal.uploads.retry')}
+              title={t('uploads.retry')}
               onPress={() => retry(ownerId)}
+              style={styles.button}
+            />
+            <Button
+              variant="secondary"
+              icon="share"
+              title={t('common.share')}
+              onPress={share}
               style={styles.button}
             />
           </Stack>

@@ -18,18 +18,18 @@ export default function UploadsSection() {
       <UploadList
         failed
         count={failed}
-        title={t('portal.uploads.notSent')}
-        footer={t('portal.uploads.notSentHint')}
+        title={t('uploads.notSent')}
+        footer={t('uploads.notSentHint')}
       />
       <UploadList
         count={waiting}
-        title={t('portal.uploads.waiting')}
-        footer={t('portal.uploads.waitingHint', { size: sizeLabel(bytesLeft, store.locale) })}
+        title={t('uploads.waiting')}
+        footer={t('uploads.waitingHint', { size: sizeLabel(bytesLeft, store.locale) })}
       />
-      <Section title={t('portal.uploads.data')} footer={t('portal.uploads.wifiOnlyHint')}>
+      <Section title={t('uploads.data')} footer={t('uploads.wifiOnlyHint')}>
         <SwitchRow
           icon="wifi"
-          title={t('portal.uploads.wifiOnly')}
+          title={t('uploads.wifiOnly')}
           value={wifiOnly}
           onChange={change.run}
         />

@@ -18,6 +18,7 @@ import { reports } from './reports';
 import { sync } from './sync';
 import { tasks } from './tasks';
 import { team } from './team';
+import { uploads } from './uploads';
 
 const en = {
   account,
@@ -39,6 +40,7 @@ const en = {
   sync,
   tasks,
   team,
+  uploads,
 };
 
 const i18n = new I18n({ en }, { missingBehavior: 'error' });

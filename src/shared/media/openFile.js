@@ -7,7 +7,7 @@ import { pathOf } from './localFiles';
 const LINK_SECONDS = 600;
 
 const notArrived = (why, cause) =>
-  new Refusal(t(`portal.uploads.notArrived.${why}`), { code: 'notArrived', cause });
+  new Refusal(t(`uploads.notArrived.${why}`), { code: 'notArrived', cause });
 
 /** Large files are checked by size only, so that none is read whole. */
 async function isIntact(store, file, path) {

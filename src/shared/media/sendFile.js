@@ -14,7 +14,7 @@ import { t } from '../../i18n';
 import { callFunction, callRpc } from '../server/callServer';
 import { markUpload } from './uploadQueue';
 
-const problem = (code, cause) => new Refusal(t(`portal.uploads.problem.${code}`), { code, cause });
+const problem = (code, cause) => new Refusal(t(`uploads.problem.${code}`), { code, cause });
 
 /**
  * What the server has of these files, by id: `{ stored, mayUpload, parts }`. A file that the caller

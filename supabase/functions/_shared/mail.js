@@ -1,5 +1,6 @@
 import nodemailer from 'nodemailer';
 import { rpc } from './database.js';
+import { isEmail } from './invoicing/email.js';
 import { Refusal } from './refusal.js';
 
 const TLS_PORT = 465;
@@ -39,6 +40,7 @@ function refusalOf(error, to) {
 export async function sendMail(caller, workspaceId, message) {
   const { to, replyTo, fromName, subject, text, html, attachments } = message;
   const { from, server } = mailSettings();
+  if (!isEmail(to)) throw new Refusal(400, 'This is not an e-mail address.', 'mailFailed');
   await rpc(caller, 'claim_mail_allowance', { p_workspace_id: workspaceId });
   const name = oneLine(fromName);
   try {

@@ -1,0 +1,21 @@
+const { mkdirSync, readFileSync, rmSync, writeFileSync } = require('node:fs');
+const path = require('node:path');
+
+const TEMPLATE = path.join(__dirname, 'portalPage.html');
+const PAGE = path.join(__dirname, '../public/portal.html');
+
+/**
+ * Writes public/portal.html for this build's server. Expo copies `public` as it is, and the address
+ * cannot come from the link: anyone could then have the dashboard's origin show a page of their own.
+ */
+function writePortalPage(server) {
+  if (!server) return rmSync(PAGE, { force: true });
+  const portal = new URL(`${server.url}/functions/v1/portal`);
+  const page = readFileSync(TEMPLATE, 'utf8')
+    .replaceAll('%SERVER_ORIGIN%', portal.origin)
+    .replaceAll('%PORTAL_FUNCTION%', portal.href);
+  mkdirSync(path.dirname(PAGE), { recursive: true });
+  writeFileSync(PAGE, page);
+}
+
+module.exports = { writePortalPage };
