@@ -15,32 +15,33 @@ function supabaseStatus() {
   return JSON.parse(process.env.SUPABASE_STATUS);
 }
 
-/** Where the mail sink listens, and how functions reach this computer from where they run. */
-function network() {
-  const containers = spawnSync('docker', ['info'], { stdio: 'ignore' }).status === 0;
-  if (!containers) return { sinkHost: '127.0.0.1', secrets: { SMTP_HOST: '127.0.0.1' } };
-  return {
-    // Only Docker Desktop forwards containers to loopback.
-    sinkHost: process.platform === 'linux' ? '0.0.0.0' : '127.0.0.1',
-    secrets: {
-      SMTP_HOST: 'host.docker.internal',
-      PORTAL_URL: 'http://127.0.0.1:54321/functions/v1/portal',
-    },
-  };
-}
+// How an empty Supabase is started, where the mail sink listens, and how functions reach this computer.
+const IN_DOCKER = {
+  start: ['start'],
+  // Only Docker Desktop forwards containers to loopback.
+  sinkHost: process.platform === 'linux' ? '0.0.0.0' : '127.0.0.1',
+  secrets: {
+    SMTP_HOST: 'host.docker.internal',
+    PORTAL_URL: 'http://127.0.0.1:54321/functions/v1/portal',
+  },
+};
+const ON_HOST = {
+  start: ['db', 'reset'],
+  sinkHost: '127.0.0.1',
+  secrets: { SMTP_HOST: '127.0.0.1' },
+};
 
 /**
  * Starts Supabase afresh: the current functions with any further `secrets`, an empty database with
  * the migrations and the dev seed, and a sink for the functions' e-mail.
  */
 function startSupabase(secrets) {
-  const { sinkHost, secrets: addresses } = network();
-  cli(['stop']);
-  startMailSink(sinkHost, (port) => {
+  const setup =
+    spawnSync('docker', ['info'], { stdio: 'ignore' }).status === 0 ? IN_DOCKER : ON_HOST;
+  cli(['stop', '--no-backup']);
+  startMailSink(setup.sinkHost, (port) => {
     const mail = { SMTP_PORT: String(port), SMTP_FROM: 'mail@ridgebook.example' };
-    const env = { ...process.env, ...addresses, ...mail, ...secrets };
-    cli(['start'], { env });
-    cli(['db', 'reset'], { env });
+    cli(setup.start, { env: { ...process.env, ...setup.secrets, ...mail, ...secrets } });
     return supabaseStatus().API_URL;
   });
   return supabaseStatus();
