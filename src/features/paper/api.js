@@ -28,16 +28,21 @@ export async function lookWithImages(store, look) {
 
 async function printCopies(store, evidence) {
   const photos = {};
+  let failures = 0;
+  async function read({ id }) {
+    const file = await fileOf(store, id, 'print');
+    // On a weak signal each fetch takes its whole timeout to fail, so a few failures end the fetching.
+    const worthTrying = file && (file.localPath || failures < PHOTOS_AT_ONCE);
+    photos[id] = { src: worthTrying ? await inlined(store, file) : null };
+    if (worthTrying) failures = photos[id].src ? 0 : failures + 1;
+  }
   for (let start = 0; start < evidence.length; start += PHOTOS_AT_ONCE) {
-    const reading = evidence.slice(start, start + PHOTOS_AT_ONCE).map(async ({ id }) => {
-      photos[id] = { src: await inlined(store, await fileOf(store, id, 'print')) };
-    });
-    await Promise.all(reading);
+    await Promise.all(evidence.slice(start, start + PHOTOS_AT_ONCE).map(read));
   }
   return photos;
 }
 
-/** Going out is what fixes a late fee, so a paper shows the pending one as charged. */
+/** Going out is what fixes a late fee, so a preview shows the pending one as charged. */
 const asGoingOut = ({ pendingLateFee, ...settlement }) => ({
   ...settlement,
   lateFee: settlement.lateFee + pendingLateFee,
@@ -46,13 +51,13 @@ const asGoingOut = ({ pendingLateFee, ...settlement }) => ({
 });
 
 /** All that `renderDocument` takes but the look, with images inlined; null if there is no such document. */
-export async function readContent(store, documentId, { maxPhotos } = {}) {
+async function readContent(store, documentId, { preview, maxPhotos }) {
   const settlement = await readSettlement(store, documentId);
   if (!settlement) return null;
   const { document, signoff } = settlement;
   const evidence = await evidenceByIds(store, document.evidenceIds.slice(0, maxPhotos));
   return {
-    settlement: asGoingOut(settlement),
+    settlement: preview ? asGoingOut(settlement) : settlement,
     client: await store.get('clients', document.clientId),
     project: await store.get('projects', document.projectId),
     evidence,
@@ -64,8 +69,21 @@ export async function readContent(store, documentId, { maxPhotos } = {}) {
   };
 }
 
-function warningOf({ settlement: { document, signoff }, images }, look) {
-  const count = Object.values(images.photos).filter(({ src }) => !src).length;
+/** `readContent` of the newest invoice that is not void, with its first photos; null if there is none. */
+export async function latestInvoiceContent(store) {
+  const latest = await store.first(
+    `select id from {documents} where kind = 'invoice' and deletedAt is null and status != 'void'
+     order by createdOn desc, createdAt desc limit 1`,
+  );
+  return latest && readContent(store, latest.id, { maxPhotos: 4 });
+}
+
+async function warningOf(store, { settlement: { document, signoff }, images }, look) {
+  const { unknown } = await store.first(
+    'select count(*) as unknown from json_each(?) where value not in (select id from {evidence})',
+    [JSON.stringify(document.evidenceIds)],
+  );
+  const count = unknown + Object.values(images.photos).filter(({ src }) => !src).length;
   const unsigned =
     (document.signatureFileId && !images.signature) ||
     (signoff?.signatureFileId && !images.signoff);
@@ -80,10 +98,14 @@ function warningOf({ settlement: { document, signoff }, images }, look) {
 /**
  * An invoice or estimate as `{ html, name, paper, warning }`, for `HtmlPage` and `sharePdf`; null if
  * there is no such document. `warning` says which of its images have not arrived, or is null.
+ * A `preview` includes the late fee that sending it today would add.
  */
-export async function documentPaper(store, documentId) {
-  const content = await readContent(store, documentId);
+export async function documentPaper(store, documentId, { preview } = {}) {
+  const content = await readContent(store, documentId, { preview });
   if (!content) return null;
   const look = await lookWithImages(store, await readKeptLook(store, documentId));
-  return { ...renderDocument({ ...content, look }), warning: warningOf(content, look) };
+  return {
+    ...renderDocument({ ...content, look }),
+    warning: await warningOf(store, content, look),
+  };
 }
