@@ -8,6 +8,7 @@ const LINEAR_FILTER = 1;
 const NEAREST_MIPMAP = 1;
 const STROKE = 1;
 const ROUND = 1;
+const STRAIGHT_RGBA = { colorType: 4, alphaType: 3 };
 
 const PLATE = { fill: '#000000B8', stroke: '#FFFFFF8C' };
 
@@ -118,11 +119,11 @@ function composed(tools, job) {
   const source = job.bytes && Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(job.bytes)));
   if (job.bytes && !source) return null;
   try {
-    const width = source ? source.width() : job.width;
-    const height = source ? source.height() : job.height;
+    const area = job.crop ?? { width: source.width(), height: source.height() };
+    const { x = 0, y = 0, width, height } = area;
     return painted(tools, width, height, (canvas) => {
       if (job.format !== 'png') canvas.clear(Skia.Color('#FFFFFF'));
-      if (source) canvas.drawImage(source, 0, 0);
+      if (source) canvas.drawImage(source, -x, -y);
       const stamp = job.stamp ? stampShapes(font, job.stamp, width, height) : [];
       for (const shape of [...(job.shapes ?? []), ...stamp]) drawShape(tools, canvas, shape);
     });
@@ -134,12 +135,14 @@ function composed(tools, job) {
 /**
  * Draws one picture and encodes copies of it, upright and without metadata. The job has:
  *
- *   bytes    the encoded source; or `width` and `height` for an empty picture
+ *   bytes    the encoded source; without it, the picture is empty and as large as `crop`
+ *   crop     the part to keep, `{ x, y, width, height }` in upright pixels
  *   shapes   in upright pixels: `{ path }` (SVG path data) or `{ text, x, y, size, align }` (`y`
  *            is the baseline), each with `fill`, or `stroke` and `strokeWidth`, or both
  *   stamp    the lines of a stamp
  *   format   'jpeg' (the default, on white) or 'png' (keeps transparency)
- *   copies   `{ maxSide, quality }` each, largest first; without `maxSide`, full size
+ *   copies   `{ maxSide, quality }` each, largest first; without `maxSide`, full size. With
+ *            `raw: true` the copy's bytes are RGBA pixels
  *
  * Returns `{ width, height, copies: [{ bytes, width, height }] }`, or null if the source does not
  * decode.
@@ -160,10 +163,13 @@ export function drawImage(Skia, fontBytes, job) {
     const whole = composed(tools, job);
     if (!whole) return null;
     let image = whole;
-    const copies = job.copies.map(({ maxSide = Infinity, quality = 85 }) => {
+    const copies = job.copies.map(({ maxSide = Infinity, quality = 85, raw }) => {
       image = reduced(tools, image, maxSide);
-      const bytes = image.encodeToBytes(FORMATS[job.format ?? 'jpeg'], quality);
-      return { bytes, width: image.width(), height: image.height() };
+      const size = { width: image.width(), height: image.height() };
+      const bytes = raw
+        ? image.readPixels(0, 0, { ...size, ...STRAIGHT_RGBA })
+        : image.encodeToBytes(FORMATS[job.format ?? 'jpeg'], quality);
+      return { bytes, ...size };
     });
     return { width: whole.width(), height: whole.height(), copies };
   } finally {
