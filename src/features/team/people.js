@@ -7,11 +7,34 @@ import { readEmail } from '../../shared/forms/email';
 const MOST_PEOPLE = PLANS.premium.seats;
 
 // A quoted name, an address in angle brackets, a separator, or a word.
-const TOKEN = /["“][^"“”\n]*["”]|<[^<>\n]*>|[,;\n]|[^\s,;<]+|</g;
+const TOKEN = /["“][^"“”\n]*["”](?=\s*<)|<[^<>\n]*>|[,;\n]|[^\s,;<]+/g;
+// Phones wrap what is copied from a contact in these.
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
+const FILLER = /^([-–—•*&]|\d+[.)]|and)$/;
+const QUOTED = /^["“](.*)["”]$/;
+const LOST_ITS_AT = /^[^"“].*\.\w{2}/;
 
-const unquoted = (token) => token.replace(/^["“]|["”]$/g, '');
-const unwrapped = (token) => token.replace(/^["“'([]+|["”')\].]+$/g, '');
+const bare = (word) => word.replace(/^["“'([]+|["”')\].]+$/g, '');
+const unreadable = (text) => ({ error: t('team.invite.notAnAddress', { text }) });
+
+const nameFrom = (words) =>
+  words
+    .join(' ')
+    .replace(/^[, ]+|[,: ]+$| (?=,)/g, '')
+    .replace(QUOTED, '$1');
+
+/** One address with the `words` before it, as `{ email, name }` or `{ error }`. */
+function readPerson(words, address) {
+  const bracketed = address.startsWith('<');
+  const { value: email } = readEmail(bracketed ? address : bare(address));
+  const name = nameFrom(words);
+  if (!email) return unreadable(address);
+  // Without brackets, "dana reyes@example.com" may as well be one address with a stray space.
+  if (!bracketed && /^[a-z\d]/.test(name)) return unreadable(`${name} ${address}`);
+  if (!bracketed && words[words.length - 1] === ',' && name) return unreadable(name);
+  const error = lengthProblem(name, LIMITS.name);
+  return error ? { error } : { email, name: name && !name.includes('@') ? name : null };
+}
 
 /**
  * Reads one address or a pasted list into `{ value: [{ email, name }] }`, each address once. Words
@@ -22,29 +45,21 @@ export function readPeople(input) {
   const tooLong = lengthProblem(input, LIMITS.note);
   if (tooLong) return { error: tooLong };
 
-  const tokens = [...(input.replace(INVISIBLE, '').match(TOKEN) ?? []), '\n'];
-  const unreadable = (text) => ({ error: t('team.invite.notAnAddress', { text }) });
+  const tokens = `${input.replace(INVISIBLE, '')}\n`.match(TOKEN);
   const people = new Map();
-  let words = [];
+  const words = [];
   for (const [at, token] of tokens.entries()) {
-    const bracketed = token.startsWith('<');
-    const isQuotedName = /^["“]/.test(token) && tokens[at + 1].startsWith('<');
-    if (/^[,;\n]$/.test(token)) {
-      if (words.length) return unreadable(words.join(' '));
-    } else if (bracketed || (token.includes('@') && !isQuotedName)) {
-      const { value: email } = readEmail(bracketed ? token : unwrapped(token));
-      if (!email) return unreadable(token);
-      // Without brackets, "dana reyes@example.com" may as well be one address with a stray space.
-      if (!bracketed && words.some((word) => !/^(["“]|\p{Lu}|\p{Lo})[^.]*\.?$/u.test(word))) {
-        return unreadable([...words, token].join(' '));
-      }
-      const name = words.map(unquoted).join(' ').trim();
-      const nameProblem = lengthProblem(name, LIMITS.name);
-      if (nameProblem) return { error: nameProblem };
-      const known = people.get(email)?.name;
-      people.set(email, { email, name: known ?? (name && !name.includes('@') ? name : null) });
-      words = [];
-    } else {
+    const isQuotedName = QUOTED.test(token) && tokens[at + 1].startsWith('<');
+    if (token === ';' || token === '\n') {
+      const unclaimed = nameFrom(words.splice(0));
+      if (unclaimed) return unreadable(unclaimed);
+    } else if (/^<|@/.test(token) && !isQuotedName) {
+      const person = readPerson(words.splice(0), token);
+      if (person.error) return person;
+      if (!people.get(person.email)?.name) people.set(person.email, person);
+    } else if (LOST_ITS_AT.test(token)) {
+      return unreadable(token);
+    } else if (!FILLER.test(token)) {
       words.push(token);
     }
   }
