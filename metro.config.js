@@ -1,6 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const appConfig = require('./app.config');
+const { writePortalPage } = require('./scripts/portalPage');
+
+// Expo copies public/ into the web build once Metro has started.
+writePortalPage(appConfig().extra.supabase);
 
 const config = getDefaultConfig(__dirname);
 
