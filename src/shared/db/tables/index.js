@@ -17,6 +17,7 @@
 // A declaration with `sql` and no `columns` is a table of the device alone.
 import { fixed, id, instant } from '../columns';
 import { brandingTables } from './branding';
+import { darkroomTables } from './darkroom';
 import { documentTables } from './documents';
 import { evidenceTables } from './evidence';
 import { fileTables } from './files';
@@ -43,6 +44,7 @@ export const declarations = {
   ...paymentTables,
   ...officeTables,
   ...fileTables,
+  ...darkroomTables,
   ...syncTables,
 };
 
