@@ -1,9 +1,11 @@
 import { createClient } from '@supabase/supabase-js';
 import Constants from 'expo-constants';
+import { AppState, Platform } from 'react-native';
 import { secrets } from './secrets';
 import { timedFetch } from './timedFetch';
 
-export const SESSION_KEY = 'ridgebook.session';
+const SESSION_KEY = 'ridgebook.session';
+const SIGN_OUT_PATIENCE_MS = 3000;
 
 const settings = Constants.expoConfig?.extra?.supabase;
 
@@ -14,3 +16,17 @@ export const supabase = settings?.url
       global: { fetch: timedFetch },
     })
   : null;
+
+// In a browser the SDK follows the page's visibility by itself.
+if (supabase && Platform.OS !== 'web') {
+  AppState.addEventListener('change', (state) =>
+    state === 'active' ? supabase.auth.startAutoRefresh() : supabase.auth.stopAutoRefresh(),
+  );
+}
+
+/** Signs this device out. Offline the SDK keeps its session, so the stored copy is removed too. */
+export async function endSession() {
+  const patience = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_PATIENCE_MS));
+  await Promise.race([supabase?.auth.signOut({ scope: 'local' }), patience]);
+  await secrets.removeItem(SESSION_KEY);
+}

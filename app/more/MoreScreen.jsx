@@ -1,20 +1,38 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
+import { View } from 'react-native';
 import { Card, Notice, Row, Screen, Section } from '../../components/ui';
+import { useSession } from '../../providers/SessionProvider';
 import { t } from '../../src/i18n';
 import { offerUpgrade } from '../../src/shared/feedback/feedback';
 import { useAccess } from '../../src/shared/query/storeContext';
+import { useTheme } from '../../theme';
+import WorkspaceSwitcher from '../account/WorkspaceSwitcher';
 import WorkspaceBadge from '../branding/WorkspaceBadge';
 import { MenuContext } from './menuContext';
 
-export default function MoreScreen() {
+export default function MoreScreen({ navigation }) {
   const access = useAccess();
+  const { user } = useSession();
+  const { space } = useTheme();
   const groups = useContext(MenuContext);
+  const [switching, setSwitching] = useState(false);
+
+  function createWorkspace() {
+    setSwitching(false);
+    navigation.navigate('NewWorkspace');
+  }
+
   return (
     <Screen root title={t('common.tabs.More')}>
-      <Card padded>
-        <WorkspaceBadge
-          detail={[t(`plans.name.${access.plan}`), access.email].filter(Boolean).join(' · ')}
-        />
+      <Card>
+        <View style={{ padding: space.lg }}>
+          <WorkspaceBadge
+            detail={[t(`plans.name.${access.plan}`), access.email].filter(Boolean).join(' · ')}
+          />
+        </View>
+        {user && (
+          <Row icon="repeat" title={t('account.switch')} onPress={() => setSwitching(true)} />
+        )}
       </Card>
       {!access.syncs && (
         <Notice
@@ -31,6 +49,9 @@ export default function MoreScreen() {
           ))}
         </Section>
       ))}
+      {switching && (
+        <WorkspaceSwitcher onCreate={createWorkspace} onClose={() => setSwitching(false)} />
+      )}
     </Screen>
   );
 }

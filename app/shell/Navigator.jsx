@@ -6,8 +6,10 @@ import {
   getFocusedRouteNameFromRoute,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { navigationRef } from '../../components/navigation/navigationRef';
 import TabBar from '../../components/navigation/TabBar';
+import { clearAddress } from '../../lib/address';
 import { t } from '../../src/i18n';
 import { useAccess } from '../../src/shared/query/storeContext';
 import { useTheme, useWide } from '../../theme';
@@ -53,6 +55,7 @@ export default function Navigator({ onPlaceChange }) {
   const access = useAccess();
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
+  useEffect(() => clearAddress, []);
   const report = () => onPlaceChange(placeOf(navigationRef.getRootState()));
   return (
     <NavigationContainer

@@ -4,6 +4,51 @@ export const plans = {
   current: 'Current plan',
   choose: 'Choose %{plan}',
   changed: 'You are on %{plan}',
+  unchanged: 'You are still on %{plan}',
+  restore: 'Restore purchases',
+  noAnswer:
+    'The store has not answered, so your plan is unchanged. If you were charged, choose Restore purchases.',
+  usageTitle: 'Your use of %{plan}',
+  usage: {
+    seats: { one: '%{used} of 1 seat', other: '%{used} of %{count} seats' },
+    projects: '%{used} of %{count} projects',
+    invoicesPerMonth: '%{used} of %{count} invoices this month',
+  },
+  pitch: {
+    free: 'For one person on one device.',
+    professional: 'For a crew and an office.',
+    premium: 'For running the whole business.',
+  },
+  includes: {
+    free: [
+      '3 invoices a month and 3 projects',
+      'Time-stamped, annotated photos',
+      'Estimates, payments and PDFs',
+      'Tasks, inventory, aging and tax figures',
+    ],
+    professional: [
+      'Unlimited invoices and projects',
+      'Cloud sync and the web dashboard',
+      'Your logo, colors and template',
+      'Video, client portal and e-mail',
+      'Up to 10 seats',
+    ],
+    premium: [
+      'Everything in Professional',
+      'Up to 25 seats, with role controls',
+      'Coordinates on photos and videos',
+      'Expense tracking',
+      'Profit and loss, charts and report PDFs',
+    ],
+  },
+  downgrade: {
+    title: 'Move to %{plan}?',
+    toFree:
+      'Nothing is deleted, but sync and portal links stop, and whatever is over Free’s limits turns read-only.',
+    toPaid:
+      'Nothing is deleted, but expenses and any members past the first 10 turn read-only, and new photos carry no coordinates.',
+    action: 'Change plan',
+  },
   notForSale: 'Buying a plan is not available in this build.',
   upgrade: {
     title: 'Upgrade to %{plan}',

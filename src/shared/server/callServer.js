@@ -19,12 +19,15 @@ function requireServer(supabase) {
   return supabase;
 }
 
-/** Calls a database function. Throws a refusal that can be shown as it is. */
-export async function callRpc(supabase, name, args) {
-  const { data, error, status } = await requireServer(supabase).rpc(name, args);
+/** Resolves to the data of one of the SDK's queries. Throws a refusal that can be shown as it is. */
+export async function callQuery(query) {
+  const { data, error, status } = await query;
   if (error) throw failureOf(error, status);
   return data;
 }
+
+export const callRpc = async (supabase, name, args) =>
+  callQuery(requireServer(supabase).rpc(name, args));
 
 /** Calls an Edge Function, whose refusals have the same `{ code, message, hint }` as the database's. */
 export async function callFunction(supabase, name, body) {

@@ -78,7 +78,13 @@ export async function openMore(page, entry) {
 export async function choosePlan(page, plan) {
   await openMore(page, 'Plan');
   await button(page, `Choose ${plan}`).click();
-  await expect(text(page, `You are on ${plan}`).first()).toBeVisible();
+  const done = text(page, `You are on ${plan}`);
+  const downgrade = button(page, 'Change plan');
+  await expect(done.or(downgrade)).toBeVisible();
+  if (await downgrade.isVisible()) {
+    await downgrade.click();
+    await expect(done).toBeVisible();
+  }
   await button(page, 'Back').click();
   await page.getByRole('tab').first().click();
 }

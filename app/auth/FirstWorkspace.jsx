@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { Button, CentredScreen, Loaded } from '../../components/ui';
+import { useSession } from '../../providers/SessionProvider';
+import { t } from '../../src/i18n';
+import CreateWorkspaceScreen from './CreateWorkspaceScreen';
+import { useDiscovery } from './useDiscovery';
+
+/** For an account with no workspace on this device: finds its own, or else creates or joins one. */
+export default function FirstWorkspace() {
+  const { signOut } = useSession();
+  const discovery = useDiscovery();
+  const [joining, setJoining] = useState(false);
+  const leave = <Button variant="link" title={t('account.signOut')} onPress={signOut} />;
+
+  if (!discovery.isSuccess) {
+    return (
+      <CentredScreen title={t('auth.workspace.finding')}>
+        <Loaded query={discovery} />
+        {leave}
+      </CentredScreen>
+    );
+  }
+
+  const links = (
+    <>
+      <Button
+        variant="link"
+        title={t(joining ? 'auth.workspace.toCreate' : 'auth.workspace.toJoin')}
+        onPress={() => setJoining(!joining)}
+      />
+      {leave}
+    </>
+  );
+  if (!joining) return <CreateWorkspaceScreen>{links}</CreateWorkspaceScreen>;
+  return <CentredScreen title={t('auth.workspace.joinTitle')}>{links}</CentredScreen>;
+}

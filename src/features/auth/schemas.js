@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { t } from '../../i18n';
+import { rules } from '../../shared/forms/rules';
+
+const email = rules.email();
+const newPassword = z
+  .string()
+  .min(8, t('auth.error.shortPassword'))
+  .max(72, t('auth.error.longPassword'));
+
+const code = rules.typed((text) => {
+  const value = text.normalize('NFKC').replace(/[\s-]/g, '');
+  return /^\d{6,10}$/.test(value) ? { value } : { error: t('auth.error.codeDigits') };
+});
+
+export const schemas = {
+  signIn: z.object({ email, password: z.string().min(1, t('common.field.required')) }),
+  signUp: z.object({ email, password: newPassword }),
+  email: z.object({ email }),
+  code: z.object({ code }),
+  newPassword: z.object({ password: newPassword }),
+};
