@@ -12,12 +12,13 @@ import Screen from './Screen';
 export default function FormScreen({
   form,
   onSave,
+  onDiscard,
   saveTitle = t('common.save'),
   footer,
   ...screen
 }) {
   const { isDirty } = useFormState({ control: form.control });
-  const unguarded = useDiscardGuard(isDirty);
+  const unguarded = useDiscardGuard(isDirty, onDiscard);
   const submit = useSubmit(form, (values) => unguarded(() => onSave(values)));
   return (
     <Form form={form} onSubmit={submit.run}>

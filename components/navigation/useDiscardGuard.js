@@ -13,12 +13,16 @@ export const askToDiscard = () =>
   });
 
 /** Asks before leaving while `dirty`. Returns `unguarded(work)`, inside which leaving is free. */
-export function useDiscardGuard(dirty) {
+export function useDiscardGuard(dirty, onDiscard) {
   const navigation = useNavigation();
   const free = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (free.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!free.current) {
+      if (!(await askToDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return async (work) => {

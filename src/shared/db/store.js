@@ -25,7 +25,7 @@ export async function openStore(device, membership) {
     const result = await db.transaction(async (queries) => {
       const tx = { ...context, ...scoped(queries, membership, { written }) };
       const outcome = await work(tx);
-      await refreshCaches(tx, written);
+      await refreshCaches(tx);
       return outcome;
     });
     if (written.size) for (const listener of listeners) listener(written);

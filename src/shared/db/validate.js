@@ -12,7 +12,14 @@ export const storable = (value) =>
     ),
   );
 
-export const sameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+/** Whether two JSON values are equal. The server may hand an object's keys back in another order. */
+export function sameValue(a, b) {
+  if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return a === b;
+  const names = Object.keys(a);
+  return (
+    names.length === Object.keys(b).length && names.every((name) => sameValue(a[name], b[name]))
+  );
+}
 
 /** Throws unless `row` fits its table. `queued` is the row as last handed to the outbox, if ever. */
 export function checkRow(table, row, queued) {
