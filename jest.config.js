@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   '@shopify',
   '@likashefqet',
   'standard-navigation',
+  'uuid',
 ];
 
 const node = (displayName, folder) => ({

@@ -36,6 +36,8 @@ export default function SessionProvider({ device, children }) {
   const reload = () => refetch();
   const remember = (name, value) => deviceValues(device).setValue(name, value).then(reload);
 
+  const forgetUser = () => endSession().then(() => remember('user', null));
+
   /** Warns first when work has not reached the server. That work stays, for this account. */
   async function signOut() {
     const unsent = (
@@ -47,8 +49,7 @@ export default function SessionProvider({ device, children }) {
       action: t('account.signOut'),
     };
     if (unsent && !(await ask(warning))) return;
-    await endSession();
-    await remember('user', null);
+    await forgetUser();
   }
 
   const session = {
@@ -56,6 +57,7 @@ export default function SessionProvider({ device, children }) {
     device,
     reload,
     signOut,
+    forgetUser,
     setUser: ({ id, email }) => remember('user', { id, email }),
     openWorkspace: (membership) => remember('openMembership', membership.key),
     declineAdoption: () => remember('adoptionDeclinedBy', data.user.id),

@@ -3,6 +3,7 @@ import { Card, Notice, Row, Screen, Section, Text, ValueRow } from '../../compon
 import { useSession } from '../../providers/SessionProvider';
 import { t } from '../../src/i18n';
 import { useAccess } from '../../src/shared/query/storeContext';
+import MembershipRows from '../team/MembershipRows';
 
 export default function AccountScreen({ navigation }) {
   const { user, signOut } = useSession();
@@ -32,6 +33,7 @@ export default function AccountScreen({ navigation }) {
             />
             <Row icon="log-out" color="link" title={t('account.signOut')} onPress={signOut} />
           </Section>
+          <MembershipRows />
         </>
       )}
       <Text variant="small" color="secondary" align="center">

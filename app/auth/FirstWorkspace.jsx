@@ -1,7 +1,10 @@
 import { useState } from 'react';
-import { Button, CentredScreen, Loaded } from '../../components/ui';
+import { Button, Card, CentredScreen, Loaded } from '../../components/ui';
 import { useSession } from '../../providers/SessionProvider';
 import { t } from '../../src/i18n';
+import DeleteAccountRow from '../team/DeleteAccountRow';
+import JoinForm from '../team/JoinForm';
+import { useInvitationCode } from '../team/useInvitationCode';
 import CreateWorkspaceScreen from './CreateWorkspaceScreen';
 import { useDiscovery } from './useDiscovery';
 
@@ -9,7 +12,8 @@ import { useDiscovery } from './useDiscovery';
 export default function FirstWorkspace() {
   const { signOut } = useSession();
   const discovery = useDiscovery();
-  const [joining, setJoining] = useState(false);
+  const invited = Boolean(useInvitationCode());
+  const [joining = invited, setJoining] = useState();
   const leave = <Button variant="link" title={t('account.signOut')} onPress={signOut} />;
 
   if (!discovery.isSuccess) {
@@ -29,8 +33,16 @@ export default function FirstWorkspace() {
         onPress={() => setJoining(!joining)}
       />
       {leave}
+      <Card>
+        <DeleteAccountRow />
+      </Card>
     </>
   );
   if (!joining) return <CreateWorkspaceScreen>{links}</CreateWorkspaceScreen>;
-  return <CentredScreen title={t('auth.workspace.joinTitle')}>{links}</CentredScreen>;
+  return (
+    <CentredScreen title={t('auth.workspace.joinTitle')}>
+      <JoinForm />
+      {links}
+    </CentredScreen>
+  );
 }

@@ -10,6 +10,7 @@ import { useWide } from '../../theme';
 import WorkspaceBadge from '../branding/WorkspaceBadge';
 import { MenuContext } from '../more/menuContext';
 import SyncBanner from '../sync/SyncBanner';
+import MembershipGate from '../team/MembershipGate';
 import Navigator from './Navigator';
 import { useMenu } from './useMenu';
 
@@ -36,11 +37,13 @@ function Frame() {
 export default function Workspace() {
   return (
     <WorkspaceProvider>
-      <SyncProvider>
-        <DarkroomProvider>
-          <Frame />
-        </DarkroomProvider>
-      </SyncProvider>
+      <MembershipGate>
+        <SyncProvider>
+          <DarkroomProvider>
+            <Frame />
+          </DarkroomProvider>
+        </SyncProvider>
+      </MembershipGate>
     </WorkspaceProvider>
   );
 }

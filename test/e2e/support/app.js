@@ -5,7 +5,7 @@ import { randomLogin } from '../../support/accounts';
 export { expect };
 
 // The browser logs each failed request, and going offline is part of most journeys.
-const EXPECTED_NOISE = /Failed to load resource|Failed to fetch|net::ERR_/;
+const EXPECTED_NOISE = /Failed to load resource|Failed to fetch|net::ERR_|The request timed out/;
 
 function watch(context, errors) {
   context.on('weberror', (failure) => errors.push(failure.error().stack));
