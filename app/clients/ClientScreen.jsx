@@ -14,7 +14,7 @@ import { useClientRecord } from '../../src/features/clients/queries';
 import { checkRoomForProject } from '../../src/features/projects/api';
 import { useProjectPages } from '../../src/features/projects/queries';
 import { t } from '../../src/i18n';
-import { ask, toast } from '../../src/shared/feedback/feedback';
+import { askToDelete, toast } from '../../src/shared/feedback/feedback';
 import { useStore } from '../../src/shared/query/storeContext';
 import ClientDocuments from '../documents/ClientDocuments';
 import ClientAccount from '../payments/ClientAccount';
@@ -59,15 +59,7 @@ export default function ClientScreen({
 
   async function remove({ name }) {
     const message = t('clients.deleteQuestion', { name });
-    if (
-      !(await ask({
-        title: t('clients.delete'),
-        message,
-        action: t('common.delete'),
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await askToDelete(t('clients.delete'), message))) return;
     await removeClient(store, id);
     toast(t('clients.deleted'));
     navigation.goBack();

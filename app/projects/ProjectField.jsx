@@ -9,9 +9,10 @@ export default function ProjectField({
   name,
   label = t('projects.one'),
   none = t('projects.none'),
+  archived,
   ...field
 }) {
   const { data: project } = useProject(useWatch({ name }));
-  const choices = useProjectChoices({ none: !field.required && none });
+  const choices = useProjectChoices({ none: !field.required && none, archived });
   return <SelectField name={name} label={label} display={project?.name} {...choices} {...field} />;
 }

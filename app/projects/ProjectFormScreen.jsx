@@ -10,7 +10,7 @@ import {
 import { removeProject, saveProject, setProjectStatus } from '../../src/features/projects/api';
 import { useProject } from '../../src/features/projects/queries';
 import { t } from '../../src/i18n';
-import { ask, toast } from '../../src/shared/feedback/feedback';
+import { askToDelete, toast } from '../../src/shared/feedback/feedback';
 import { useStore } from '../../src/shared/query/storeContext';
 import ProjectFields, { useProjectForm } from './ProjectFields';
 import { statusChoices } from './projectStatus';
@@ -26,15 +26,7 @@ function ProjectEndings({ project: { id, name, status } }) {
 
   async function remove() {
     const message = t('projects.deleteQuestion', { name });
-    if (
-      !(await ask({
-        title: t('projects.delete'),
-        message,
-        action: t('common.delete'),
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await askToDelete(t('projects.delete'), message))) return;
     await removeProject(store, id);
     toast(t('projects.deleted'));
     openTab('Projects');

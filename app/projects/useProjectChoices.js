@@ -2,10 +2,16 @@ import { useState } from 'react';
 import { useProjectPages } from '../../src/features/projects/queries';
 import { t } from '../../src/i18n';
 
-/** The props that make a `PickerSheet` or `SelectField` offer open projects. `none` labels a null choice. */
-export function useProjectChoices({ none } = {}) {
+/**
+ * The props that make a `PickerSheet` or `SelectField` offer projects, with or without the
+ * `archived` ones. `none` labels a null choice.
+ */
+export function useProjectChoices({ none, archived } = {}) {
   const [search, onSearch] = useState('');
-  const { data: projects = [] } = useProjectPages({ status: 'open', search });
+  const { data: projects = [] } = useProjectPages({
+    status: archived ? undefined : 'open',
+    search,
+  });
   const options = projects.map(({ id, name, clientName }) => ({
     value: id,
     label: name,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed, useTheme } from '../../theme';
+import Footer from './Footer';
 import Header from './Header';
 import ScrollBody from './ScrollBody';
 
@@ -17,21 +18,14 @@ export default function Screen({ scroll = true, width = 'page', footer, children
       <View style={[styles.column, { maxWidth }]}>
         <Header {...header} />
         {scroll ? <ScrollBody>{children}</ScrollBody> : <View style={styles.fill}>{children}</View>}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </View>
   );
 }
 
-const useStyles = themed(({ colors, space }) => ({
+const useStyles = themed(({ colors }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%' },
   fill: { flex: 1 },
-  footer: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    gap: space.sm,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
 }));

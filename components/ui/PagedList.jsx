@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { t } from '../../src/i18n';
 import { usePullToSync } from '../../src/shared/sync/usePullToSync';
 import { themed } from '../../theme';
+import Footer from '../layout/Footer';
+import Button from './Button';
 import Empty from './Empty';
 import Loaded from './Loaded';
 
@@ -12,9 +14,9 @@ function Gap() {
 
 /**
  * A list of cards from `useLocalPages`. `header` scrolls with it. With no rows it shows `empty`
- * (the props of `Empty`) or, when `filtered`, that nothing matches.
+ * (the props of `Empty`) or, when `filtered`, that nothing matches. `action` is a button fixed below.
  */
-export default function PagedList({ query, renderRow, header, empty, filtered, ...props }) {
+export default function PagedList({ query, renderRow, header, empty, filtered, action, ...props }) {
   const styles = useStyles();
   const noMatches = {
     icon: 'search',
@@ -22,22 +24,29 @@ export default function PagedList({ query, renderRow, header, empty, filtered, .
     message: t('common.noMatchesHint'),
   };
   return (
-    <FlashList
-      data={query.data}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => renderRow(item, index)}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={
-        <Loaded query={query}>{() => <Empty {...(filtered ? noMatches : empty)} />}</Loaded>
-      }
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...usePullToSync()}
-      {...props}
-    />
+    <>
+      <FlashList
+        data={query.data}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={
+          <Loaded query={query}>{() => <Empty {...(filtered ? noMatches : empty)} />}</Loaded>
+        }
+        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...usePullToSync()}
+        {...props}
+      />
+      {action && (
+        <Footer>
+          <Button main {...action} />
+        </Footer>
+      )}
+    </>
   );
 }
 

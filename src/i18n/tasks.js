@@ -1,1 +1,17 @@
-export const tasks = {};
+export const tasks = {
+  add: 'Add task',
+  edit: 'Edit task',
+  editNamed: 'Edit %{title}',
+  title: 'Task',
+  titlePlaceholder: 'Tarp the north slope',
+  assignee: 'Assignee',
+  anyone: 'Anyone',
+  dueDate: 'Due date',
+  due: 'Due %{day}',
+  overdue: 'Overdue since %{day}',
+  empty: 'No tasks yet',
+  emptyHint: 'List what is left to do on this job, and check it off as you go.',
+  emptyForWorker: 'Tasks appear here when an admin adds them.',
+  delete: 'Delete task',
+  deleteQuestion: 'Delete “%{title}”?',
+};

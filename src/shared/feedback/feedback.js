@@ -26,6 +26,9 @@ export function ask(question) {
   });
 }
 
+export const askToDelete = (title, message) =>
+  ask({ title, message, action: t('common.delete'), destructive: true });
+
 /** Opens the upgrade sheet for a feature or limit of the plan table. */
 export const offerUpgrade = (need, message = t(`plans.need.${need}`)) =>
   useOverlays.setState({ upgrade: { need, message } });

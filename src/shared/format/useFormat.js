@@ -15,6 +15,7 @@ function formatsFor(currency, locale) {
   return {
     money: (cents) => moneyLabel(cents, currency, locale),
     price: (decimal) => priceLabel(decimal, currency, locale),
+    quantity: (decimal, unit) => `${decimalText(decimal, locale)} ${unit}`,
     day,
     time,
     moment: (instant) => `${day(dayOf(instant))}, ${time(instant)}`,

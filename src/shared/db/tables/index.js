@@ -11,6 +11,7 @@
 //   ready       row => false keeps the row off the outbox until a later write makes it true
 //   label       row => what the activity log calls it; without one, writes are not logged
 //   search      row => the texts that `searchText` is folded from
+//   undoWhenRefused  a row that the server refuses is taken back, instead of waiting for a retry
 //   indexes     what follows the table name in each `create index`
 //   sql         further statements, such as triggers, each with `if not exists`
 //
@@ -22,6 +23,7 @@ import { documentTables } from './documents';
 import { evidenceTables } from './evidence';
 import { fileTables } from './files';
 import { officeTables } from './office';
+import { officeSumTables } from './officeSums';
 import { paymentTables } from './payments';
 import { projectTables } from './projects';
 import { syncTables } from './sync';
@@ -43,6 +45,7 @@ export const declarations = {
   ...documentTables,
   ...paymentTables,
   ...officeTables,
+  ...officeSumTables,
   ...fileTables,
   ...darkroomTables,
   ...syncTables,

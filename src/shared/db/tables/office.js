@@ -38,12 +38,14 @@ export const officeTables = {
     },
     label: (item) => item.name,
     search: (item) => [item.name, item.sku],
+    indexes: ['(searchText) where deletedAt is null'],
   },
 
   // The id is the item's. Prices stand apart because workers read items.
   inventory_prices: {
     audience: 'admin',
     columns: { unitPrice: required(decimal) },
+    label: () => null,
   },
 
   // A null project is the warehouse. `receive` adds at `to`, `use` takes from `from`, `transfer`
@@ -59,6 +61,7 @@ export const officeTables = {
       reason: required(oneOf('receive', 'transfer', 'use', 'adjust')),
       note,
     },
+    undoWhenRefused: true,
     workerMay: (move) => move.reason === 'use' && move.fromProjectId !== null,
     label: () => null,
     indexes: ['(itemId, createdAt)'],

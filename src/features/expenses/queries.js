@@ -1,0 +1,10 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
+import { listExpenses, readExpense, readExpenseTotals } from './api';
+
+export const useExpensePages = (filter) => useLocalPages('expenses', filter, listExpenses);
+
+export const useExpenseTotals = (filter) =>
+  useLocalQuery('expenseTotals', filter, readExpenseTotals, { placeholderData: keepPreviousData });
+
+export const useExpense = (id) => useLocalQuery('expense', id, readExpense);
