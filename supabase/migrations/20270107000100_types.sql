@@ -24,8 +24,9 @@ create table private.synced_row (
   id uuid primary key default gen_random_uuid(),
   workspace_id uuid not null,
   revision bigint not null default 0,
-  -- The device that wrote this version, so that it can be told if another replaces it unseen.
+  -- The device that wrote this version, and the version's place among that device's changes.
   device_id uuid,
+  device_sequence bigint,
   created_at private.instant not null default now(),
   created_by uuid,
   edited_at private.instant not null default now(),

@@ -17,6 +17,7 @@ create table public.workspaces (
   workspace_id uuid generated always as (id) stored,
   revision bigint not null default 0,
   device_id uuid,
+  device_sequence bigint,
   created_at private.instant not null default now(),
   created_by uuid,
   edited_at private.instant not null default now(),

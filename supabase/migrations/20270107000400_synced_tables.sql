@@ -1,16 +1,6 @@
 -- `private.sync_table` makes a table part of sync. Its arguments mirror the table's declaration in
 -- src/shared/db/tables. Users may only read a synced table; they write through `push_changes`.
 
-create table private.synced_tables (
-  name text primary key,
-  position integer generated always as identity,
-  audience text not null check (audience in ('all', 'admin', 'project', 'self', 'owner')),
-  mode text not null check (mode in ('edit', 'append', 'server')),
-  project_columns text[] not null,
-  fixed text[] not null,
-  server_owned text[] not null
-);
-
 create function private.refuse_change() returns trigger
 language plpgsql set search_path = '' as $$
 begin
@@ -31,11 +21,6 @@ begin
   end if;
   return null;
 end $$;
-
-create function private.column_list(p_pattern text, p_columns text[], p_joint text default ', ')
-returns text language sql immutable set search_path = '' as $$
-  select string_agg(format(p_pattern, name), p_joint) from unnest(p_columns) name
-$$;
 
 -- Admins read every row. Workers read all of an 'all' table, the rows of a 'project' table whose
 -- `p_project_columns` name one of their projects, and any rows that meet `p_also_read`.
@@ -89,6 +74,8 @@ begin
     $sql$, private.column_list('%I', fixed), p_name,
       private.column_list('old.%I', fixed), private.column_list('new.%I', fixed));
   end if;
+
+  call private.generate_row_access();
 end $$;
 
 call private.sync_table('workspaces', 'all', p_server_owned => '{plan,plan_changed_at}');

@@ -7,3 +7,9 @@ grant execute on function
   private.assigned_projects, private.require_caller, private.require_member, private.require_admin,
   private.plan_of, private.plan_has, private.honored_plan
 to authenticated, service_role;
+
+grant select on private.synced_tables to authenticated;
+grant execute on function
+  private.column_list, private.range_source, private.pages_between, private.rows_between,
+  private.standing, private.departed, private.edits_lost, private.changes_after, private.note_contact
+to authenticated;

@@ -1,4 +1,5 @@
 import { callRpc } from '../../shared/server/callServer';
+import { adoptPlan } from '../../shared/sync/place';
 import { storeAdapter } from './storeAdapter';
 
 /**
@@ -13,9 +14,7 @@ export function billingFor(store, adapter = storeAdapter) {
     const { plan } = await callRpc(store.supabase, 'workspace_plan', {
       p_workspace_id: store.workspaceId,
     });
-    await store.transaction((tx) =>
-      tx.run('update {workspaces} set plan = ? where plan != ?', [plan, plan]),
-    );
+    await store.transaction((tx) => adoptPlan(tx, plan));
     return plan;
   }
 

@@ -1,0 +1,4 @@
+// A browser runs nothing once its tab is closed.
+export const defineBackgroundTask = () => undefined;
+
+export const runInBackground = () => () => undefined;

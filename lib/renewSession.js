@@ -1,0 +1,29 @@
+import { createClient } from '@supabase/supabase-js';
+import Constants from 'expo-constants';
+import { secrets } from './secrets';
+import { supabase } from './supabase';
+import { timedFetch } from './timedFetch';
+
+const SESSION_KEY = 'ridgebook.session';
+
+async function renew() {
+  const { url, key } = Constants.expoConfig.extra.supabase;
+  const { auth } = createClient(url, key, {
+    auth: { persistSession: false, autoRefreshToken: false, detectSessionInUrl: false },
+    global: { fetch: timedFetch },
+  });
+  const renewed = await auth.refreshSession(JSON.parse(await secrets.getItem(SESSION_KEY)));
+  await auth.dispose();
+  return renewed.error ? renewed : supabase.auth.setSession(renewed.data.session);
+}
+
+let renewing = null;
+
+/**
+ * Refreshes the sign-in through a client of its own, and resolves as `getSession` does. After a
+ * refresh has failed offline, the app's client repeats that failure for a minute without trying.
+ */
+export function renewSession() {
+  renewing ??= renew().finally(() => (renewing = null));
+  return renewing;
+}

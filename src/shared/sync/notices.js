@@ -1,0 +1,64 @@
+// A notice tells the user of work that did not stand. `lost` is an edit that a newer one replaced,
+// and `undone` a save that was taken back after a refusal. An edit is only `contested` until the
+// pull has ended and its rival is here to compare it with.
+import { tables } from '../db/tables';
+import { sameValue } from '../db/validate';
+
+const ADD =
+  'insert into {sync_notices} (kind, entity, entityId, mine, reason) values (?, ?, ?, ?, ?)';
+
+/** The fields that a user can edit and that differ. Of a time, only whether it is set counts. */
+export const differingFields = (entity, mine, theirs) =>
+  Object.entries(tables[entity].columns)
+    .filter(([key, { type, fixed, serverOwned }]) => {
+      if (fixed || serverOwned) return false;
+      return type === 'instant' ? !mine[key] !== !theirs[key] : !sameValue(mine[key], theirs[key]);
+    })
+    .map(([key]) => key);
+
+export const noteUndone = (tx, { entity, entityId, payload }, reason) =>
+  tx.run(ADD, ['undone', entity, entityId, payload, reason]);
+
+/** Keeps this device's version of a row before the pull replaces it. */
+export async function noteContested(tx, { table, id }) {
+  // A later edit that is still queued carries this one with it.
+  const covered = await tx.first(
+    `select 1 from {outbox} where entityId = ? and entity = ? union all
+     select 1 from {sync_notices} where kind = 'contested' and entityId = ? and entity = ?`,
+    [id, table, id, table],
+  );
+  const mine = !covered && (await tx.get(table, id));
+  if (mine) await tx.run(ADD, ['contested', table, id, JSON.stringify(mine), null]);
+}
+
+export async function settleContested(tx) {
+  for (const notice of await tx.all("select * from {sync_notices} where kind = 'contested'")) {
+    const theirs = await tx.get(notice.entity, notice.entityId);
+    if (theirs && differingFields(notice.entity, JSON.parse(notice.mine), theirs).length) {
+      await tx.run("update {sync_notices} set kind = 'lost', theirs = ? where id = ?", [
+        JSON.stringify(theirs),
+        notice.id,
+      ]);
+    } else {
+      await tx.run('delete from {sync_notices} where id = ?', [notice.id]);
+    }
+  }
+}
+
+export async function listNotices(reader, { limit = -1, offset = 0 } = {}) {
+  const notices = await reader.all(
+    "select * from {sync_notices} where kind != 'contested' order by id desc limit ? offset ?",
+    [limit, offset],
+  );
+  return notices.map((notice) => ({
+    ...notice,
+    mine: JSON.parse(notice.mine),
+    theirs: JSON.parse(notice.theirs),
+  }));
+}
+
+/** Dismisses one notice or, without an id, all of them. */
+export const dismissNotices = (store, id = null) =>
+  store.transaction((tx) =>
+    tx.run("delete from {sync_notices} where kind != 'contested' and id = coalesce(?, id)", [id]),
+  );
