@@ -1,3 +1,31 @@
-export default function DocumentsTab() {
-  return null;
+import { ButtonPair, PagedList } from '../../components/ui';
+import { useDocumentPages } from '../../src/features/documents/queries';
+import { t } from '../../src/i18n';
+import DocumentCard, { DocumentColumns } from './DocumentCard';
+import { useNewDocument } from './useNewDocument';
+
+export default function DocumentsTab({ project }) {
+  const newDocument = useNewDocument();
+  const within = { projectId: project.id };
+  const documents = useDocumentPages(within);
+  return (
+    <PagedList
+      query={documents}
+      header={
+        <>
+          <ButtonPair
+            cancel={newDocument('estimate', within)}
+            action={newDocument('invoice', within)}
+          />
+          {documents.data?.length > 0 && <DocumentColumns />}
+        </>
+      }
+      empty={{
+        icon: 'file-text',
+        title: t('documents.emptyProject'),
+        message: t('documents.emptyProjectHint'),
+      }}
+      renderRow={(document) => <DocumentCard document={document} />}
+    />
+  );
 }

@@ -1,9 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
 import { useStore } from '../../shared/query/storeContext';
+import { documentPaper } from '../paper/api';
 import { readDocument, readForEditor } from './api';
 import { listDrafts } from './drafts';
 import { countDocuments, listDocuments } from './lists';
+import { roomRefusal } from './save';
 
 export const useDocumentPages = (filter, options) =>
   useLocalPages('documents', filter, listDocuments, options);
@@ -12,6 +14,10 @@ export const useDocumentCount = (filter) =>
   useLocalQuery('documentCount', filter, countDocuments, { placeholderData: keepPreviousData });
 
 export const useDocument = (id) => useLocalQuery('document', id, readDocument);
+
+export const usePaper = (id) => useLocalQuery('documentPaper', id, documentPaper);
+
+export const useRoomRefusal = (kind) => useLocalQuery('documentRoom', kind, roomRefusal).data;
 
 export const useDrafts = () => useLocalQuery('documentDrafts', null, listDrafts);
 

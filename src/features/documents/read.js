@@ -55,7 +55,7 @@ export async function readDefaults(reader) {
   };
 }
 
-async function readNew(reader, { kind, projectId, clientId, copyOf }) {
+async function readNew(reader, { kind, projectId, clientId, evidenceIds, copyOf }) {
   const project = await readProject(reader, projectId);
   const original = copyOf && (await requireSettlement(reader, copyOf)).document;
   const document = {
@@ -63,14 +63,27 @@ async function readNew(reader, { kind, projectId, clientId, copyOf }) {
     kind,
     projectId: project?.id ?? null,
     clientId: clientId ?? project?.clientId ?? null,
+    evidenceIds: evidenceIds ? evidenceIds.split(',') : [],
     lines: [{ id: reader.newId() }],
     ...(original && { ...contentOf(original), issueDate: reader.today() }),
   };
   return { ...document, signature: await reader.get('files', document.signatureFileId) };
 }
 
-/** What an editor opens with: the `document`, saved or new, and the `draft` typed over it, if any. */
+/**
+ * What an editor opens with: the `document`, and the `draft` typed over it, if any. `start` has the
+ * `id` of a saved document, or the `kind` of a new one and any of `projectId`, `clientId`,
+ * `evidenceIds` (joined by commas) and `copyOf` (the id of a document to start from).
+ */
 export async function readForEditor(reader, start) {
-  const document = await (start.id ? readDocument(reader, start.id) : readNew(reader, start));
-  return document && { document, draft: await readDraft(reader, start) };
+  const draft = await readDraft(reader, start);
+  if (start.id) {
+    const document = await readDocument(reader, start.id);
+    return document && { document, draft };
+  }
+  const document = await readNew(reader, start);
+  if (start.evidenceIds && draft?.evidenceIds) {
+    draft.evidenceIds = [...new Set([...draft.evidenceIds, ...document.evidenceIds])];
+  }
+  return { document, draft };
 }

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Chips, PagedList, SearchBox, Text } from '../../components/ui';
+import { MOST_COUNTED } from '../../src/features/documents/lists';
+import { useDocumentCount, useDocumentPages } from '../../src/features/documents/queries';
+import { t } from '../../src/i18n';
+import DocumentCard, { DocumentColumns } from './DocumentCard';
+
+const filtersOf = (...statuses) => [
+  { value: undefined, label: t('common.all') },
+  ...statuses.map((value) => ({ value, label: t(`documents.status.${value}`) })),
+];
+
+const FILTERS = {
+  invoice: filtersOf('unpaid', 'overdue', 'draft', 'paid', 'void'),
+  estimate: filtersOf('draft', 'waiting', 'approved', 'declined', 'void'),
+};
+
+/** The Money tab's invoices or estimates, under its `header`. */
+export default function DocumentList({ kind, header, status, onStatus }) {
+  const [search, setSearch] = useState('');
+  const documents = useDocumentPages({ kind, status, search });
+  const { data: count } = useDocumentCount({ kind, status, search });
+  const narrowed = Boolean(status || search);
+  const shown = count > MOST_COUNTED ? `${MOST_COUNTED.toLocaleString('en')}+` : count;
+  const empty = status
+    ? { icon: 'filter', title: t('documents.emptyStatus') }
+    : {
+        icon: 'file-text',
+        title: t(`documents.${kind}.empty`),
+        message: t(`documents.${kind}.emptyHint`),
+      };
+
+  const filters = (narrowed || documents.isPlaceholderData || documents.data?.length > 0) && (
+    <>
+      <Chips
+        label={t('documents.statusLabel')}
+        options={FILTERS[kind]}
+        value={status}
+        onChange={onStatus}
+      />
+      <SearchBox label={t(`documents.${kind}.search`)} value={search} onChange={setSearch} />
+      {count > 0 && (
+        <>
+          <Text variant="small" color="secondary">
+            {t(`documents.${kind}.count`, { count, shown })}
+          </Text>
+          <DocumentColumns />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <PagedList
+      query={documents}
+      header={
+        <>
+          {header}
+          {filters}
+        </>
+      }
+      empty={empty}
+      filtered={Boolean(search)}
+      renderRow={(document) => <DocumentCard document={document} />}
+    />
+  );
+}
