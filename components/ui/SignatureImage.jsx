@@ -16,7 +16,7 @@ export default function SignatureImage({ file, label }) {
           {messageOf(error)}
         </Text>
       ) : (
-        <Image source={uri} alt={label} contentFit="contain" style={styles.ink} />
+        <Image source={uri} accessibilityLabel={label} contentFit="contain" style={styles.ink} />
       )}
     </View>
   );
