@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { readDownloadedBytes } from '../../src/shared/media/downloads';
 import { fileOf } from '../../src/shared/media/localFiles';
 import { askUploadStates } from '../../src/shared/media/sendFile';
 import {
@@ -27,6 +28,9 @@ export const useUploads = (failed) =>
   useLocalPages('uploads', { failed }, listUploads, { limit: 5 });
 
 export const useWifiOnly = () => useLocalQuery('wifiOnly', null, readWifiOnly).data ?? false;
+
+export const useDownloadedBytes = () =>
+  useLocalQuery('downloadedBytes', null, readDownloadedBytes).data;
 
 /** Whether the server has an original that another device made; undefined until it has said. */
 export function useOriginalStored(ownerId, enabled) {

@@ -10,6 +10,10 @@ export const uploads = {
   wifiOnly: 'Upload originals on Wi-Fi only',
   wifiOnlyHint:
     'Small copies for invoices and your team always upload. Until an original is up, only this device has it.',
+  storage: 'Storage',
+  clear: 'Remove downloads',
+  clearHint:
+    'Full-size photos and videos from other devices. They download again when you open them.',
   state: {
     local: 'On this device',
     uploading: 'Uploading %{percent}',
