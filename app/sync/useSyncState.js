@@ -1,0 +1,45 @@
+import { useSync } from '../../providers/SyncProvider';
+import { useProblemCounts, useWaiting } from '../../src/features/sync/queries';
+import { t } from '../../src/i18n';
+import { useAccess } from '../../src/shared/query/storeContext';
+import { useUploadCounts } from '../uploads/queries';
+
+const LOOKS = {
+  off: ['neutral', 'cloud-off'],
+  offline: ['info', 'wifi-off'],
+  signedOut: ['danger', 'log-in'],
+  unreachable: ['warning', 'cloud-off'],
+  failed: ['danger', 'alert-circle'],
+  loading: ['info', 'download-cloud'],
+  refused: ['danger', 'alert-circle'],
+  waiting: ['warning', 'upload-cloud'],
+  synced: ['success', 'check'],
+};
+
+const FAILURES = { signedOut: 'signedOut', offline: 'unreachable', timeout: 'unreachable' };
+
+function stateOf(syncs, { online, failure, progress }, counts) {
+  if (!syncs) return 'off';
+  if (!online) return 'offline';
+  if (progress !== null) return 'loading';
+  if (failure) return FAILURES[failure.code] ?? 'failed';
+  if (counts.refused || counts.failed) return 'refused';
+  return counts.waiting || counts.uploading ? 'waiting' : 'synced';
+}
+
+/** How sync stands, as one `state` with its `title`, `tone` and `icon`, and the `counts` behind it. */
+export function useSyncState() {
+  const { syncs } = useAccess();
+  const sync = useSync();
+  const uploads = useUploadCounts({ enabled: syncs });
+  const counts = {
+    ...useProblemCounts(),
+    failed: uploads.failed,
+    waiting: useWaiting().reduce((sum, { count }) => sum + count, 0),
+    uploading: uploads.waiting,
+  };
+  const state = stateOf(syncs, sync, counts);
+  const [tone, icon] = LOOKS[state];
+  const title = t(`sync.state.${state}`, { percent: Math.round(sync.progress * 100) });
+  return { ...sync, state, title, tone, icon, counts };
+}
