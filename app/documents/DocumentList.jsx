@@ -15,22 +15,22 @@ const FILTERS = {
   estimate: filtersOf('draft', 'waiting', 'approved', 'declined', 'void'),
 };
 
-/** The Money tab's invoices or estimates, under its `header`. */
-export default function DocumentList({ kind, header, status, onStatus }) {
+/** The Money tab's invoices or estimates, under its `header`. With none yet, `createFirst` is a button's props. */
+export default function DocumentList({ kind, header, createFirst, status, onStatus }) {
   const [search, setSearch] = useState('');
   const documents = useDocumentPages({ kind, status, search });
   const { data: count } = useDocumentCount({ kind, status, search });
-  const narrowed = Boolean(status || search);
   const shown = count > MOST_COUNTED ? `${MOST_COUNTED.toLocaleString('en')}+` : count;
-  const empty = status
-    ? { icon: 'filter', title: t('documents.emptyStatus') }
-    : {
+  const empty = createFirst
+    ? {
         icon: 'file-text',
         title: t(`documents.${kind}.empty`),
         message: t(`documents.${kind}.emptyHint`),
-      };
+        action: createFirst,
+      }
+    : { icon: 'filter', title: t('documents.emptyStatus') };
 
-  const filters = (narrowed || documents.isPlaceholderData || documents.data?.length > 0) && (
+  const filters = !createFirst && (
     <>
       <Chips
         label={t('documents.statusLabel')}

@@ -1,4 +1,5 @@
 import { Screen, Segments } from '../../components/ui';
+import { useDocumentCount } from '../../src/features/documents/queries';
 import { t } from '../../src/i18n';
 import LedgerList from '../payments/LedgerList';
 import MoneySummary from '../payments/MoneySummary';
@@ -22,6 +23,8 @@ const BEHIND = {
 export default function MoneyScreen({ navigation, route: { params } }) {
   const newDocument = useNewDocument();
   const { value, kind } = LISTS.find((list) => list.value === params?.list) ?? LISTS[0];
+  const none = useDocumentCount({ kind }).data === 0;
+  const create = kind && newDocument(kind);
   const header = (
     <>
       <UnfinishedDrafts />
@@ -35,18 +38,13 @@ export default function MoneyScreen({ navigation, route: { params } }) {
     </>
   );
   return (
-    <Screen
-      root
-      scroll={false}
-      width="wide"
-      title={t('documents.money')}
-      action={kind && newDocument(kind)}
-    >
+    <Screen root scroll={false} width="wide" title={t('documents.money')} action={!none && create}>
       {kind ? (
         <DocumentList
           key={kind}
           kind={kind}
           header={header}
+          createFirst={none && create}
           status={params?.status}
           onStatus={(status) => navigation.setParams({ status })}
         />

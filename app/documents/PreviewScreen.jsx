@@ -1,14 +1,13 @@
-import { Button, LoadedScreen, Notice, Screen } from '../../components/ui';
+import { LoadedScreen, Notice, Screen } from '../../components/ui';
 import HtmlPage from '../../components/ui/HtmlPage';
-import { usePaper } from '../../src/features/documents/queries';
+import { usePreview } from '../../src/features/documents/queries';
 import { t } from '../../src/i18n';
-import { useSharePdf } from './useSharePdf';
+import ShareButton from './ShareButton';
 
 export default function PreviewScreen({ route: { params } }) {
-  const share = useSharePdf(params.id);
   const title = t('documents.preview');
   return (
-    <LoadedScreen title={title} query={usePaper(params.id)}>
+    <LoadedScreen title={title} query={usePreview(params.id)}>
       {({ html, paper, warning }) => (
         <Screen
           scroll={false}
@@ -17,7 +16,7 @@ export default function PreviewScreen({ route: { params } }) {
           footer={
             <>
               {warning && <Notice tone="warning" message={warning} />}
-              <Button main {...share} />
+              <ShareButton id={params.id} />
             </>
           }
         >

@@ -19,7 +19,7 @@ import RefreshLookNotice from '../../branding/RefreshLookNotice';
 import EvidenceStrip from '../../evidence/EvidenceStrip';
 import PaymentsBlock from '../../payments/PaymentsBlock';
 import PricedLines from '../PricedLines';
-import { useSharePdf } from '../useSharePdf';
+import ShareButton from '../ShareButton';
 import Details from './Details';
 import Endings from './Endings';
 import SignoffSection from './SignoffSection';
@@ -70,7 +70,6 @@ export default function DocumentScreen({ navigation, route: { params } }) {
   const wide = useWide();
   const query = useDocument(id);
   const readOnly = useReadOnly({ document: query.data });
-  const share = useSharePdf(id);
   const edit = {
     title: t('common.edit'),
     onPress: () => (readOnly ? showFailure(readOnly) : navigation.navigate('EditDocument', { id })),
@@ -84,7 +83,7 @@ export default function DocumentScreen({ navigation, route: { params } }) {
         onPress={() => navigation.navigate('DocumentPreview', { id })}
         style={wide ? styles.fixed : styles.minor}
       />
-      <Button main {...share} style={wide ? styles.fixed : styles.major} />
+      <ShareButton id={id} style={wide ? styles.fixed : styles.major} />
     </Stack>
   );
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Row, Section } from '../../../components/ui';
 import { Refusal } from '../../../lib/errors';
 import { lineCountProblem } from '../../../src/features/documents/rules';
@@ -7,6 +8,7 @@ import { t } from '../../../src/i18n';
 import { ask } from '../../../src/shared/feedback/feedback';
 import { useFormat } from '../../../src/shared/format/useFormat';
 import { useStore } from '../../../src/shared/query/storeContext';
+import ItemPickerSheet from '../../inventory/ItemPickerSheet';
 import LineRow from '../LineRow';
 import { useFoldedLines } from '../useFoldedLines';
 import { isBlank, isUnfinished, lineSoFar, typedLine } from './documentForm';
@@ -67,6 +69,7 @@ export default function LinesSection() {
   const { getValues } = useFormContext();
   const { fields, append, remove, swap } = useFieldArray({ name: 'lines' });
   const [open, setOpen] = useOpenLine();
+  const [picking, setPicking] = useState(false);
   const lineAt = (index) => getValues(`lines.${index}`);
 
   /** Adds a line at the end, in place of a blank one, with the cursor in its field `focus`. */
@@ -80,6 +83,10 @@ export default function LinesSection() {
       focusName: `lines.${index}.${focus}`,
     });
     setOpen(index);
+  }
+
+  function addItem({ id, name, unit, unitPrice }) {
+    add({ description: `${name} (${unit})`, unitPrice, inventoryItemId: id }, 'quantity');
   }
 
   function move(to) {
@@ -120,7 +127,17 @@ export default function LinesSection() {
           title={t('documents.lines.add')}
           onPress={() => add({}, 'description')}
         />
+        <Row
+          icon="package"
+          color="link"
+          title={t('documents.lines.fromInventory')}
+          onPress={() => {
+            Keyboard.dismiss();
+            setPicking(true);
+          }}
+        />
       </Section>
+      {picking && <ItemPickerSheet onPick={addItem} onClose={() => setPicking(false)} />}
     </>
   );
 }

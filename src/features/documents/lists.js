@@ -4,10 +4,14 @@ import { LISTED, WITH_CLIENT } from '../../shared/db/tables/documents';
 // Counting stops here, so that it takes no longer in a large company than in a small one.
 export const MOST_COUNTED = 1000;
 
-function byStatus(reader, status) {
-  if (status === 'overdue') return [`${WITH_CLIENT} and +dueDate < ?`, reader.today()];
-  return status === 'unpaid' || status === 'waiting' ? [WITH_CLIENT] : ['status = ?', status];
-}
+const UNSIGNED = 'not exists (select 1 from {signoffs} where documentId = d.id)';
+
+const GROUPS = new Map([
+  ['unpaid', WITH_CLIENT],
+  ['overdue', WITH_CLIENT],
+  ['waiting', WITH_CLIENT],
+  ['open', `(+status = 'draft' or +${WITH_CLIENT}) and ${UNSIGNED}`],
+]);
 
 /** Each word must be in the document's number, its client or its project. */
 function byWords(search) {
@@ -21,28 +25,33 @@ function byWords(search) {
   ]);
 }
 
-function matching(reader, { kind, status, search, projectId, clientId }) {
+function matching(reader, { kind, status, due, search, projectId, clientId }) {
+  const byDueDate = Boolean(due) || status === 'overdue';
   const conditions = [
     [LISTED],
-    kind && ['kind = ?', kind],
+    (kind || byDueDate) && ['kind = ?', kind ?? 'invoice'],
     projectId && ['projectId = ?', projectId],
     clientId && ['clientId = ?', clientId],
-    status && byStatus(reader, status),
+    status && (GROUPS.has(status) ? [GROUPS.get(status)] : ['status = ?', status]),
+    status === 'overdue' && ['dueDate < ?', reader.today()],
+    due && ['dueDate between ? and ?', ...due],
     ...byWords(search),
   ].filter(Boolean);
   return {
-    sql: `select rowid from {documents} where ${conditions.map(([sql]) => sql).join(' and ')}`,
+    sql: `select rowid from {documents} d where ${conditions.map(([sql]) => sql).join(' and ')}`,
     params: conditions.flatMap(([, ...params]) => params),
+    order: byDueDate ? 'd.dueDate, d.createdAt' : 'd.issueDate desc, d.createdAt desc',
   };
 }
 
 /**
- * A page of documents, the latest first, with what `DocumentCard` shows and without their lines.
- * Every filter is optional: `kind`, `projectId`, `clientId`, `search`, and `status`, which is a
- * status or 'unpaid', 'overdue' or 'waiting' (an estimate that is out with no answer).
+ * A page of documents with what `DocumentCard` shows: the latest first or, when chosen by due date,
+ * the longest owed first. Every filter is optional: `kind`, `projectId`, `clientId`, `search`, `due`
+ * (`[from, to]`) and `status`, which is a status, 'unpaid', 'overdue', 'waiting' (an estimate that
+ * is out with no answer) or 'open' (still editable).
  */
 export function listDocuments(reader, { limit, offset = 0, ...filter }) {
-  const { sql, params } = matching(reader, filter);
+  const { sql, params, order } = matching(reader, filter);
   return reader.all(
     `select d.id, d.kind, d.number, d.provisionalNumber, d.clientId, d.projectId, d.issueDate,
        d.status, d.dueDate, d.total, d.paid, d.balance, c.name as clientName, p.name as projectName,
@@ -50,8 +59,7 @@ export function listDocuments(reader, { limit, offset = 0, ...filter }) {
      from {documents} d
      left join {clients} c on c.id = d.clientId
      left join {projects} p on p.id = d.projectId
-     where d.rowid in (${sql} order by issueDate desc, createdAt desc limit ? offset ?)
-     order by d.issueDate desc, d.createdAt desc, d.rowid desc`,
+     where d.rowid in (${sql} order by ${order} limit ? offset ?) order by ${order}`,
     [...params, limit, offset],
   );
 }

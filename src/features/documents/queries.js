@@ -15,7 +15,8 @@ export const useDocumentCount = (filter) =>
 
 export const useDocument = (id) => useLocalQuery('document', id, readDocument);
 
-export const usePaper = (id) => useLocalQuery('documentPaper', id, documentPaper);
+export const usePreview = (id) =>
+  useLocalQuery('documentPreview', id, (store) => documentPaper(store, id, { preview: true }));
 
 export const useRoomRefusal = (kind) => useLocalQuery('documentRoom', kind, roomRefusal).data;
 

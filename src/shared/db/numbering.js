@@ -43,7 +43,7 @@ export async function nextNumber(tx, kind) {
 export async function takeOverNumbering(tx) {
   await tx.setValue('numbersFromServer', null);
   const waiting = await tx.all(
-    'select id, kind from {documents} where number is null order by createdAt, rowid',
+    'select id, kind from {documents} where number is null and deletedAt is null order by createdAt, rowid',
   );
   for (const { id, kind } of waiting) {
     const number = finalNumber(kind, (await lastFinal(tx, kind)) + 1);

@@ -62,7 +62,8 @@ export const documentTables = {
       // With the searched columns in it, a search reads no document's lines.
       `(kind, issueDate, createdAt, clientId, projectId, searchText) where ${LISTED}`,
       `(kind, status, issueDate, createdAt) where ${LISTED}`,
-      `(kind, issueDate, createdAt, dueDate) where ${LISTED} and ${WITH_CLIENT}`,
+      `(kind, issueDate, createdAt) where ${LISTED} and ${WITH_CLIENT}`,
+      `(kind, dueDate, createdAt) where ${LISTED} and ${WITH_CLIENT}`,
     ],
   },
 

@@ -1,0 +1,31 @@
+import { Button } from '../../components/ui';
+import { sharePdf } from '../../lib/pdf';
+import { useSync } from '../../providers/SyncProvider';
+import { checkNumbered, recordSending } from '../../src/features/documents/events';
+import { requireSettlement } from '../../src/features/documents/read';
+import { documentPaper } from '../../src/features/paper/api';
+import { t } from '../../src/i18n';
+import { ask } from '../../src/shared/feedback/feedback';
+import { useStore } from '../../src/shared/query/storeContext';
+
+/** Sends the document out as a PDF. */
+export default function ShareButton({ id, style }) {
+  const store = useStore();
+  const { online, syncNow } = useSync();
+  const title = t('documents.share');
+
+  async function share() {
+    if (online && !(await store.get('documents', id))?.number) await syncNow();
+    const { document, pendingLateFee } = await requireSettlement(store, id);
+    checkNumbered(document);
+    const paper = await documentPaper(store, id);
+    const question = { title, message: paper.warning, action: t('documents.shareAnyway') };
+    if (paper.warning && !(await ask(question))) return;
+
+    // Before the share sheet, from which the system may never bring the app back.
+    await recordSending(store, id);
+    await sharePdf(pendingLateFee ? await documentPaper(store, id) : paper);
+  }
+
+  return <Button main icon="share" title={title} onPress={share} style={style} />;
+}
