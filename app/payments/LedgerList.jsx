@@ -1,3 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { entryLabel } from '#invoicing/ledger/labels.js';
+import { ButtonPair, ListCard, ListColumns, PagedList } from '../../components/ui';
+import { shareContent } from '../../lib/share';
+import { ledgerCsv } from '../../src/features/payments/csv';
+import { useLedgerPages, useLedgerState } from '../../src/features/payments/queries';
+import { t } from '../../src/i18n';
+import { toast } from '../../src/shared/feedback/feedback';
+import { useFormat } from '../../src/shared/format/useFormat';
+import { useStore } from '../../src/shared/query/storeContext';
+import { entryPill } from './entry/entryLook';
+import EntrySheet from './entry/EntrySheet';
+import LedgerFilters from './LedgerFilters';
+
+const EVERYTHING = { search: '', period: 'all', method: null };
+
+/** Every entry of every client, newest first, under the Money tab's `header`. */
 export default function LedgerList({ header }) {
-  return header;
+  const store = useStore();
+  const navigation = useNavigation();
+  const { money, day } = useFormat();
+  const [chosen, setChosen] = useState({});
+  const [openId, setOpenId] = useState(null);
+  const { used, flagged } = useLedgerState().data ?? {};
+  const filter = { ...EVERYTHING, ...chosen, flagged: Boolean(chosen.flagged && flagged) };
+  const entries = useLedgerPages(filter);
+
+  async function exportCsv() {
+    const outcome = await shareContent(await ledgerCsv(store, filter));
+    if (outcome === 'downloaded') toast(t('payments.ledger.exported'));
+  }
+
+  const record = {
+    title: t('payments.record'),
+    onPress: () => navigation.navigate('RecordPayment'),
+  };
+  const empty = used
+    ? {
+        icon: 'filter',
+        title: t('payments.ledger.noneHere'),
+        message: t('payments.ledger.noneHereHint'),
+      }
+    : {
+        icon: 'dollar-sign',
+        title: t('payments.ledger.empty'),
+        message: t('payments.ledger.emptyHint'),
+        action: record,
+      };
+  const top = (
+    <>
+      {header}
+      {Boolean(used) && (
+        <>
+          <ButtonPair
+            cancel={{ title: t('payments.ledger.export'), onPress: exportCsv }}
+            action={record}
+          />
+          <LedgerFilters filter={filter} flaggedCount={flagged} onChange={setChosen} />
+        </>
+      )}
+      {entries.data?.length > 0 && (
+        <ListColumns
+          title={t('clients.one')}
+          details={[t('payments.ledger.entry'), t('payments.entry.appliedTo')]}
+          note={t('payments.date')}
+          amount={t('payments.amount')}
+          pill={t('payments.ledger.status')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={entries}
+        header={top}
+        empty={empty}
+        filtered={Boolean(filter.search)}
+        renderRow={(entry) => (
+          <ListCard
+            title={entry.clientName}
+            pill={entryPill(entry)}
+            details={[entryLabel(entry), entry.numbers || t('payments.credit')]}
+            note={day(entry.day)}
+            amount={money(entry.cash || entry.amount)}
+            amountColor={
+              entry.state !== 'standing' || !entry.cash
+                ? 'secondary'
+                : entry.cash > 0
+                  ? 'success'
+                  : 'text'
+            }
+            onPress={() => setOpenId(entry.id)}
+          />
+        )}
+      />
+      {openId && <EntrySheet id={openId} onClose={() => setOpenId(null)} />}
+    </>
+  );
 }

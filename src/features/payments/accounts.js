@@ -1,7 +1,8 @@
+import { compare } from '#invoicing/ledger/order.js';
 import { settleAccount } from '#invoicing/ledger/settle.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
-import { readAccountRows } from '../../shared/db/caches/accountRows';
+import { numbersOf, readAccountRows } from '../../shared/db/caches/accountRows';
 
 const accountOf = (clientId, rows) => ({ ...settleAccount(rows), clientId, rows });
 
@@ -56,3 +57,32 @@ export function supposing({ clientId, rows }, { parts, ...values }) {
 /** The account as it would stand had the entry never been made. */
 export const without = (account, { id, day, parts }) =>
   supposing(account, { kind: 'reversal', reason: 'mistake', targetId: id, paidOn: day, parts });
+
+export const numberOf = ({ document }) => document.number ?? document.provisionalNumber;
+
+/**
+ * An entry with what its sheet and receipt show: `{ account, entry, client, reversal, photo }`, and
+ * `authors`, the names of those who made it and its reversal by member id. Null if it is gone.
+ */
+export async function readEntry(reader, id) {
+  const account = await readAccountOf(reader, 'payments', id);
+  const find = (wanted) => account?.entries.find((entry) => entry.id === wanted);
+  const entry = find(id);
+  if (!entry) return null;
+  const reversal = find(entry.reversalId);
+  const members = await reader.all(
+    'select id, coalesce(name, email) as name from {members} where id in (?, ?)',
+    [entry.createdBy, reversal?.createdBy ?? null],
+  );
+  // Documents by number, then the credit.
+  const rank = ({ documentId }) => numbersOf(account, [{ documentId }]) || '~';
+  entry.parts.sort((a, b) => compare(rank(a), rank(b)));
+  return {
+    account,
+    entry,
+    reversal,
+    client: await reader.get('clients', account.clientId),
+    photo: await reader.get('files', entry.detail?.photoFileId),
+    authors: Object.fromEntries(members.map((member) => [member.id, member.name])),
+  };
+}

@@ -1,17 +1,27 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
 import { useStore } from '../../shared/query/storeContext';
-import {
-  listLedger,
-  readLedgerState,
-  readLedgerTotals,
-  readMoneySummary,
-  readSettlement,
-} from './api';
+import { readAccount, readEntry, readSettlement, readTarget } from './accounts';
+import { listLedger, readLedgerState, readLedgerTotals, readMoneySummary } from './ledger';
+import { receiptPaper } from './receipt';
+import { readPaymentStart } from './record';
+import { statementPaper } from './statement';
 
 const KEEP = { placeholderData: keepPreviousData };
+// An account's entries point at each other, so it is replaced whole.
+const WHOLE = { structuralSharing: false };
 
-export const useSettlement = (id) => useLocalQuery('settlement', id, readSettlement);
+export const useSettlement = (id) => useLocalQuery('settlement', id, readSettlement, WHOLE);
+
+export const useTarget = (documentId) => useLocalQuery('target', documentId, readTarget, WHOLE);
+
+export const useAccount = (clientId) =>
+  useLocalQuery('clientAccount', clientId, readAccount, { ...WHOLE, enabled: Boolean(clientId) });
+
+export const useEntry = (id) => useLocalQuery('entry', id, readEntry, WHOLE);
+
+export const usePaymentStart = (params) =>
+  useLocalQuery('paymentStart', params, readPaymentStart, WHOLE);
 
 export const useLedgerPages = (filter) => useLocalPages('ledger', filter, listLedger);
 
@@ -22,3 +32,7 @@ export const useLedgerState = () => useLocalQuery('ledgerState', null, readLedge
 
 export const useMoneySummary = () =>
   useLocalQuery('moneySummary', useStore().today(), readMoneySummary, KEEP);
+
+export const useReceipt = (id) => useLocalQuery('receipt', id, receiptPaper);
+
+export const useStatement = (params) => useLocalQuery('statement', params, statementPaper, KEEP);

@@ -2,9 +2,45 @@ import { likelyDuplicate } from '#invoicing/ledger/duplicates.js';
 import { sumOf } from '#invoicing/ledger/order.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
-import { readAccount, readStandingEntry, readTarget, without } from './accounts';
+import {
+  holderOf,
+  readAccount,
+  readEntry,
+  readStandingEntry,
+  readTarget,
+  without,
+} from './accounts';
 import { appendEntry, appendReversal, appendReview, checkAmount, checkValues } from './appendEntry';
 import { openInvoices, paidBy, spread } from './split';
+
+/** How the client paid last time, or by cash if they never have. */
+export const lastMethod = (account) =>
+  account?.entries
+    .filter(({ kind, cash, state }) => kind === 'payment' && cash && state !== 'mistake')
+    .pop()?.method ?? 'cash';
+
+/**
+ * What the payment form starts from: the client's `account` and `clientName`, if it has a client,
+ * and `parts` naming its own documents. For a correction, also the `entry` and its `photo`, and the
+ * account is as it would be without that entry.
+ */
+export async function readPaymentStart(reader, { entryId, documentId, clientId }) {
+  if (entryId) {
+    const found = await readEntry(reader, entryId);
+    if (found?.entry.kind !== 'payment') return null;
+    const { account, entry, photo, client } = found;
+    const parts = entry.parts
+      .map((part) => ({ ...part, documentId: holderOf(account, part.documentId)?.document.id }))
+      .filter((part) => part.documentId);
+    return { account: without(account, entry), clientName: client?.name, parts, entry, photo };
+  }
+  if (!documentId && !clientId) return { parts: [] };
+  const account = documentId
+    ? (await readTarget(reader, documentId)).account
+    : await readAccount(reader, clientId);
+  const client = await reader.get('clients', account.clientId);
+  return client && { account, clientName: client.name, parts: [{ documentId }] };
+}
 
 /**
  * Checks a payment before it is saved. Returns its `parts`, the `credit` that it would leave, and

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, Pill, Row, Stack, Text } from '../../components/ui';
+import { t } from '../../src/i18n';
+import { useFormat } from '../../src/shared/format/useFormat';
+import { entryPill, iconOf } from './entry/entryLook';
+import EntrySheet from './entry/EntrySheet';
+
+const LATEST = 6;
+
+function Figures({ amount, struck, balance, entry }) {
+  const { money } = useFormat();
+  const pill = entry && entryPill(entry);
+  return (
+    <Stack gap="none" align="flex-end">
+      <Text
+        figures
+        weight="semibold"
+        color={struck || !amount ? 'secondary' : amount > 0 ? 'success' : 'text'}
+        style={struck ? styles.struck : null}
+      >
+        {money(struck || amount)}
+      </Text>
+      {balance !== undefined && !struck && (
+        <Text variant="caption" color="secondary">
+          {t('payments.block.balance', { amount: money(balance) })}
+        </Text>
+      )}
+      {pill && <Pill {...pill} style={styles.pill} />}
+    </Stack>
+  );
+}
+
+/** A card of `lines`, oldest first, as a settlement's timeline has them. Each opens its entry. */
+export default function Timeline({ lines }) {
+  const { day } = useFormat();
+  const [openId, setOpenId] = useState(null);
+  const [whole, setWhole] = useState(false);
+  if (!lines.length) return null;
+  const count = whole ? 0 : Math.max(0, lines.length - LATEST);
+  return (
+    <>
+      <Card>
+        {count > 0 && (
+          <Row
+            icon="chevron-up"
+            color="link"
+            title={t('payments.block.earlier', { count })}
+            onPress={() => setWhole(true)}
+          />
+        )}
+        {lines.slice(count).map((line, index) => (
+          <Row
+            key={count + index}
+            left={<Icon name={iconOf(line.kind, line.entry?.method)} />}
+            title={line.label}
+            detail={day(line.day)}
+            right={<Figures {...line} />}
+            onPress={line.entry ? () => setOpenId(line.entry.id) : undefined}
+          />
+        ))}
+      </Card>
+      {openId && <EntrySheet id={openId} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+  pill: { marginTop: 4 },
+});
