@@ -227,6 +227,7 @@ export const payments = {
     reversed: 'This entry has already been reversed.',
     hasRefunds: 'Part of this payment was refunded. Remove the refund first.',
     belowRefunds: 'This is less than what has been refunded from it.',
+    afterRefund: 'This is later than a refund from this payment.',
     noFee: 'This invoice has no late fee to waive.',
   },
 };

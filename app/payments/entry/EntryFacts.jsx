@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { kindLabel, methodLabel } from '#invoicing/ledger/labels.js';
 import { sumOf } from '#invoicing/ledger/order.js';
 import { Card, Notice, ValueRow } from '../../../components/ui';
-import { holderOf, numberOf } from '../../../src/features/payments/accounts';
+import { holderOf } from '../../../src/features/payments/accounts';
 import { t } from '../../../src/i18n';
 import { messageOf } from '../../../src/shared/feedback/feedback';
 import { useFormat } from '../../../src/shared/format/useFormat';
@@ -32,7 +32,7 @@ export default function EntryFacts({ account, entry, reversal, authors, photo })
     });
   const partText = (part) => {
     const holder = holderOf(account, part.documentId);
-    const name = holder ? numberOf(holder) : t('payments.credit');
+    const name = holder ? holder.number : t('payments.credit');
     return parts.length > 1 ? `${name} · ${money(part.amount)}` : name;
   };
   const ifAny = (cents) => cents > 0 && money(cents);

@@ -11,7 +11,7 @@ import {
   Stack,
   TextField,
 } from '../../../components/ui';
-import { numberOf, readAccount } from '../../../src/features/payments/accounts';
+import { readAccount } from '../../../src/features/payments/accounts';
 import { useAccount, usePaymentStart } from '../../../src/features/payments/queries';
 import { lastMethod } from '../../../src/features/payments/record';
 import { t } from '../../../src/i18n';
@@ -70,7 +70,7 @@ function PaymentForm({ title, start }) {
           {start.account ? (
             <Row
               title={start.clientName}
-              detail={mode === 'own' && targets.map(numberOf).join(', ')}
+              detail={mode === 'own' && targets.map(({ number }) => number).join(', ')}
             />
           ) : (
             <ClientField required name="clientId" onPicked={followClient} />

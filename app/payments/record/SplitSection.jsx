@@ -1,6 +1,5 @@
 import { useFormContext } from 'react-hook-form';
 import { Card, Notice, Row, Section } from '../../../components/ui';
-import { numberOf } from '../../../src/features/payments/accounts';
 import { openInvoices } from '../../../src/features/payments/split';
 import { t } from '../../../src/i18n';
 import { useFormat } from '../../../src/shared/format/useFormat';
@@ -46,7 +45,7 @@ export default function SplitSection({ account, targets }) {
             key={target.document.id}
             required={false}
             name={`shares.${target.document.id}`}
-            label={numberOf(target)}
+            label={target.number}
             hint={describe(target)}
           />
         ))}
@@ -66,7 +65,7 @@ export default function SplitSection({ account, targets }) {
       {listed.map((target) => (
         <Row
           key={target.document.id}
-          title={numberOf(target)}
+          title={target.number}
           detail={describe(target)}
           value={format.money(shareOf(target)?.amount ?? 0)}
         />

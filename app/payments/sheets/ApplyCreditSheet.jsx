@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { Card, FormSheet, SelectField } from '../../../components/ui';
-import { numberOf } from '../../../src/features/payments/accounts';
 import { applyCredit } from '../../../src/features/payments/api';
 import { t } from '../../../src/i18n';
 import { useFormat } from '../../../src/shared/format/useFormat';
@@ -18,7 +17,7 @@ export default function ApplyCreditSheet({ credit, targets, onClose }) {
   const format = useFormat();
   const options = targets.map((target) => ({
     value: target.document.id,
-    label: numberOf(target),
+    label: target.number,
     detail: t('payments.block.balance', { amount: format.money(target.balance) }),
     most: format.amountText(Math.min(credit, target.balance)),
   }));

@@ -54,11 +54,18 @@ export function supposing({ clientId, rows }, { parts, ...values }) {
   return accountOf(clientId, { ...rows, payments: [...rows.payments, ...added] });
 }
 
-/** The account as it would stand had the entry never been made. */
-export const without = (account, { id, day, parts }) =>
-  supposing(account, { kind: 'reversal', reason: 'mistake', targetId: id, paidOn: day, parts });
-
-export const numberOf = ({ document }) => document.number ?? document.provisionalNumber;
+/** The account that a payment's correction starts from: what it put on each document is open again. */
+export function without(account, payment) {
+  const settlements = new Map(account.settlements);
+  for (const { documentId, amount } of payment.parts) {
+    const holder = holderOf(account, documentId);
+    if (!holder) continue;
+    const balance = holder.balance + Math.max(0, amount - holder.surplus);
+    settlements.set(holder.document.id, { ...holder, balance });
+  }
+  const entries = account.entries.filter((entry) => entry !== payment);
+  return { ...account, settlements, entries };
+}
 
 /**
  * An entry with what its sheet and receipt show: `{ account, entry, client, reversal, photo }`, and

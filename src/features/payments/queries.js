@@ -8,7 +8,7 @@ import { readPaymentStart } from './record';
 import { statementPaper } from './statement';
 
 const KEEP = { placeholderData: keepPreviousData };
-// An account's entries point at each other, so it is replaced whole.
+// An account is large and holds a Map, so it is replaced whole and not compared.
 const WHOLE = { structuralSharing: false };
 
 export const useSettlement = (id) => useLocalQuery('settlement', id, readSettlement, WHOLE);

@@ -3,13 +3,13 @@ import { paperOf } from '#invoicing/paper/page.js';
 import { formatsOf, letterhead, notice, parties, table, totals } from '#invoicing/paper/parts.js';
 import { t } from '../../i18n';
 import { lookWithImages } from '../paper/api';
-import { holderOf, numberOf, readEntry } from './accounts';
+import { holderOf, readEntry } from './accounts';
 
 function partsTable({ account, entry }, { money }) {
   const rows = entry.parts.map(({ documentId, amount }) => {
     const holder = holderOf(account, documentId);
     return holder
-      ? [numberOf(holder), money(holder.total), money(holder.balance), money(amount)]
+      ? [holder.number, money(holder.total), money(holder.balance), money(amount)]
       : [t('payments.credit'), '', '', money(amount)];
   });
   return table({

@@ -105,6 +105,9 @@ export const correctPayment = (store, id, { why, ...changes }) =>
     if (values.amount < entry.refunded) {
       throw new Refusal(t('payments.error.belowRefunds'), { field: 'amount' });
     }
+    if (entry.refunds.some((refund) => refund.day < values.paidOn)) {
+      throw new Refusal(t('payments.error.afterRefund'), { field: 'paidOn' });
+    }
     const targetId = await appendReversal(tx, account, entry, { reason: 'mistake', note: why });
     const before = without(account, entry);
     const parts = values.parts ?? spread(values.amount, paidBy(before, entry));

@@ -50,7 +50,9 @@ export const creditSources = ({ settlements, credit }) =>
  */
 export function refundSources(account, payment) {
   const parts = payment.parts.map(({ documentId, amount }) => {
-    const refunded = payment.refundedParts.filter((part) => part.documentId === documentId);
+    const refunded = payment.refunds
+      .flatMap((refund) => refund.parts)
+      .filter((part) => part.documentId === documentId);
     return {
       documentId,
       amount: Math.max(0, amount - sumOf(refunded, 'amount')),

@@ -12,7 +12,7 @@ import {
 import { t } from '../../i18n';
 import { numbersOf } from '../../shared/db/caches/accountRows';
 import { lookWithImages } from '../paper/api';
-import { numberOf, readAccount } from './accounts';
+import { readAccount } from './accounts';
 import { daysOfPeriod } from './periods';
 import { openInvoices } from './split';
 
@@ -53,7 +53,7 @@ function openTable(account, { money, day }) {
       ...[t('payments.receipt.total'), word('paid'), t('payments.receipt.balance')].map(figures),
     ],
     rows: owing.map((settlement) => [
-      detailed(numberOf(settlement), settlement.overdue && word('overdue')),
+      detailed(settlement.number, settlement.overdue && word('overdue')),
       day(settlement.dueDate),
       ...[settlement.total, settlement.paid, settlement.balance].map((cents) => money(cents)),
     ]),

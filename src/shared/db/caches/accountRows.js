@@ -37,8 +37,7 @@ export async function readAccountRows(reader, clientIds, documentColumns = '*') 
 /** The numbers of the documents that these parts of an entry are on, as one text. */
 export const numbersOf = ({ settlements }, parts) =>
   parts
-    .map((part) => settlements.get(part.documentId)?.document)
+    .map((part) => settlements.get(part.documentId)?.number)
     .filter(Boolean)
-    .map((document) => document.number ?? document.provisionalNumber)
     .sort()
     .join(', ');

@@ -27,11 +27,13 @@ function entryOf(id, rows) {
     targetId: lead.targetId ?? null,
     createdAt: lead.createdAt,
     createdBy: lead.createdBy ?? null,
+    // A re-entry takes the place that its first version had among the day's entries.
+    placedAt: lead.createdAt,
     state: 'standing',
     reversalId: null,
     cash: 0,
     refunded: 0,
-    refundedParts: [],
+    refunds: [],
     excess: 0,
     flag: null,
   };
@@ -72,7 +74,7 @@ export function entriesOf(rows) {
       cash: 0 - entry.cash,
     });
     const [reentry] = following(reversal, 'payment');
-    return reentry ? count(reentry) : entry;
+    return reentry ? count(Object.assign(reentry, { placedAt: entry.placedAt })) : entry;
   }
 
   const refundsOf = (entry) =>
@@ -88,7 +90,7 @@ export function entriesOf(rows) {
     for (const refund of refundsOf(original).sort(byRecorded)) {
       if (refund.state !== 'standing') continue;
       latest.refunded += refund.amount;
-      latest.refundedParts.push(...refund.parts);
+      latest.refunds.push(refund);
       refund.excess = Math.min(refund.amount, Math.max(0, latest.refunded - latest.amount));
     }
   }

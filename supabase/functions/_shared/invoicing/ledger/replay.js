@@ -109,6 +109,8 @@ export function replay(facts, steps) {
       book.closed ||= Boolean(step.closes);
       book.writeOff += clamp(step.writeOff ?? 0, unpaidOn(book) - book.writeOff);
       pool += surplusOn(book);
+      // More went back than came in. The client owes that, but not on this document.
+      book.money = Math.max(0, book.money);
     } else {
       pool += step.money ?? 0;
     }

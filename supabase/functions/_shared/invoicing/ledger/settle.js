@@ -23,6 +23,7 @@ import { stepsOf } from './steps.js';
  * A settlement has:
  *
  *   document        the row, with the signed content over it: show this one
+ *   number          final or provisional
  *   signoff         the sign-off that counts, or null
  *   status          draft, sent, viewed, approved, declined, partially_paid, paid, written_off, void
  *   totals          `documentTotals` of the work alone

@@ -1,5 +1,6 @@
 import { dayOf, dueDateOf } from '../dates.js';
 import { percentOf } from '../money.js';
+import { numberOf } from '../numbers.js';
 import { documentTotals } from '../totals.js';
 import { asSigned, firstSignoff } from './content.js';
 
@@ -54,6 +55,7 @@ export function settlementOf(facts, outcome, invoice, today) {
   return {
     ...outcome,
     document,
+    number: numberOf(document),
     signoff,
     status,
     dueDate,

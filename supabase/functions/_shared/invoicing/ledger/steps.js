@@ -6,7 +6,7 @@ import { compare } from './order.js';
 const stepOf = (source, documentId, change) => ({
   kind: source.kind,
   day: source.day,
-  at: Date.parse(source.createdAt),
+  at: Date.parse(source.placedAt ?? source.createdAt),
   documentId,
   ...change,
 });
