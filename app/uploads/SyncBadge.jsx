@@ -38,7 +38,11 @@ export default function SyncBadge({ ownerId, labelled = false, style }) {
       <Stack row gap="sm" style={style}>
         <Pill icon={icon} tone={tone} label={label} />
         {state === 'failed' && (
-          <Button variant="secondary" title={t('uploads.retry')} onPress={() => retry(ownerId)} />
+          <Button
+            variant="secondary"
+            title={t('uploads.retry')}
+            onPress={() => retry({ ownerId, ...standing })}
+          />
         )}
       </Stack>
     );

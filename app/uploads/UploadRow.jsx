@@ -52,7 +52,7 @@ export default function UploadRow({ upload }) {
               variant="secondary"
               icon="refresh-cw"
               title={t('uploads.retry')}
-              onPress={() => retry(ownerId)}
+              onPress={() => retry(upload)}
               style={styles.button}
             />
             <Button

@@ -1,8 +1,15 @@
+import { useSync } from '../../providers/SyncProvider';
 import { retryUploads } from '../../src/shared/media/uploadQueue';
 import { useStore } from '../../src/shared/query/storeContext';
+import { releaseAll } from '../../src/shared/sync/refusals';
 
-/** `retry(ownerId)` sends one row's failed files again, and `retry()` all of them. */
+/** `retry({ ownerId, problem })` sends a row's files again, after their entries if those were refused. */
 export function useRetry() {
   const store = useStore();
-  return (ownerId) => retryUploads(store, ownerId);
+  const { syncNow } = useSync();
+  return async ({ ownerId, problem }) => {
+    if (problem === 'rowRefused') await store.transaction(releaseAll);
+    await retryUploads(store, ownerId);
+    await syncNow();
+  };
 }

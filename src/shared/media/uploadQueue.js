@@ -46,12 +46,12 @@ export async function clearStaleUploads(store) {
   );
 }
 
-/** Puts the failed files of one owning row, or without `ownerId` of all, back in the queue. */
-export const retryUploads = (store, ownerId = null) =>
+/** Puts the failed files of one owning row back in the queue. */
+export const retryUploads = (store, ownerId) =>
   store.transaction((tx) =>
     tx.run(
       `update {files} as f set syncState = 'local', problem = null
-       where ${UNSENT} and f.syncState = 'failed' and f.ownerId = coalesce(?, f.ownerId)`,
+       where ${UNSENT} and f.syncState = 'failed' and f.ownerId = ?`,
       [ownerId],
     ),
   );

@@ -1,0 +1,37 @@
+// Sharing through the server. A document counts as sent only once the server has done its part.
+import { Refusal } from '../../../lib/errors';
+import { t } from '../../i18n';
+import { planRefusal, readAccess } from '../../shared/access/access';
+import { callFunction } from '../../shared/server/callServer';
+import { syncOnce } from '../../shared/sync/syncOnce';
+import { recordSending } from '../documents/api';
+
+/** Gets the document to the server as this device shows it, and resolves to what names it there. */
+async function handOver(store, documentId) {
+  if (!(await readAccess(store)).syncs) throw planRefusal('sync');
+  await syncOnce(store);
+  if (await store.first('select 1 from {outbox} where entityId = ?', [documentId])) {
+    throw new Refusal(t('portal.notSynced'), { code: 'notSynced' });
+  }
+  return { documentId, utcOffsetMinutes: -new Date(store.now()).getTimezoneOffset() };
+}
+
+/** Resolves to the document's link, `{ url, expiresAt }`. `reissue` ends all earlier links. */
+export async function shareToPortal(store, documentId, { reissue = false } = {}) {
+  const document = await handOver(store, documentId);
+  const link = await callFunction(store.supabase, 'portal-link', { ...document, reissue });
+  await recordSending(store, documentId);
+  // The kept look and any late fee must be there before the client is.
+  await syncOnce(store);
+  return link;
+}
+
+export async function emailDocument(store, documentId, { to, message }) {
+  const document = await handOver(store, documentId);
+  try {
+    await callFunction(store.supabase, 'send-document', { ...document, to, message });
+  } catch (cause) {
+    throw cause.code === 'timeout' ? new Refusal(t('portal.mail.unsure'), { cause }) : cause;
+  }
+  await recordSending(store, documentId);
+}
