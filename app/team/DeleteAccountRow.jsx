@@ -28,7 +28,7 @@ function Departure({ workspaceId, name, outcome, successors }) {
 }
 
 function DeleteAccountSheet({ departures, unsent, onClose }) {
-  const { device, user, signOut } = useSession();
+  const { device, user, forgetUser } = useSession();
   const handedOver = departures.filter(({ outcome }) => outcome === 'handOver');
   const schema = z.object({
     successors: z.record(z.string(), rules.choice()),
@@ -43,7 +43,7 @@ function DeleteAccountSheet({ departures, unsent, onClose }) {
 
   async function remove({ successors }) {
     await deleteAccount(device, departures, successors);
-    await signOut();
+    await forgetUser();
     await eraseAccountCopies(device, user.id);
     toast(t('team.deletion.done'));
   }

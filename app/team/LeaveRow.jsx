@@ -8,15 +8,13 @@ import { rules } from '../../src/shared/forms/rules';
 import { useRuledForm } from '../../src/shared/forms/useRuledForm';
 import { useLocalQuery } from '../../src/shared/query/hooks';
 import { useStore } from '../../src/shared/query/storeContext';
+import { unsentCount } from '../../src/shared/sync/outbox';
+import { adoptRemoval } from '../../src/shared/sync/place';
 import SuccessorField from './SuccessorField';
 
 function LeaveSheet({ departure: { workspaceId, name, outcome, successors }, onClose }) {
   const store = useStore();
-  const { data: count } = useLocalQuery(
-    'unsentOnLeaving',
-    null,
-    async (reader) => (await reader.first('select count(*) as count from {outbox}')).count,
-  );
+  const { data: count } = useLocalQuery('unsentOnLeaving', null, unsentCount);
   const handsOver = outcome === 'handOver';
   const form = useRuledForm(z.object({ successorId: rules.choice({ optional: !handsOver }) }), {
     successorId: null,
@@ -24,9 +22,7 @@ function LeaveSheet({ departure: { workspaceId, name, outcome, successors }, onC
 
   async function leave({ successorId }) {
     await leaveWorkspace(store, workspaceId, successorId);
-    await store.transaction((tx) =>
-      tx.run("update {members} set status = 'removed' where id = ?", [tx.memberId]),
-    );
+    await adoptRemoval(store);
   }
 
   return (

@@ -112,6 +112,7 @@ export const team = {
   join: {
     title: 'Join another workspace',
     keeps: 'You stay a member of %{name}, and can switch between workspaces in More.',
+    signInFirst: 'To accept your invitation, sign in or sign up with the address it was sent to.',
     code: 'Invitation code',
     codeHint: 'From the invitation sent to %{email}.',
     name: 'Your name',

@@ -1,3 +1,5 @@
+import { UNSENT } from '../../shared/media/uploadQueue';
+
 /**
  * What only this device has and nobody could make again: `captures` whose original never reached
  * the server, with their files' ids by variant, and `payments` that never did.
@@ -10,7 +12,7 @@ export async function listLeftovers(store) {
       `select e.id, e.type, e.capturedAt, f.id as original,
          ${copy('stamped')} as stamped, ${copy('thumb')} as thumb
        from {evidence} e join {files} f on f.ownerId = e.id and f.variant = 'original'
-       where e.deletedAt is null and f.syncState != 'synced' order by e.capturedAt`,
+       where e.deletedAt is null and ${UNSENT} order by e.capturedAt`,
     ),
     payments: await store.rows(
       'payments',
