@@ -1,1 +1,12 @@
-export const routes = [];
+import ActivityScreen from './ActivityScreen';
+
+export const routes = [
+  {
+    name: 'Activity',
+    path: 'activity',
+    component: ActivityScreen,
+    needs: 'team',
+    menu: 'company',
+    icon: 'clock',
+  },
+];

@@ -18,7 +18,7 @@ export default function Chips({ options, value, onChange, label, wrap }) {
         const ink = chosen ? 'onFill' : 'text';
         return (
           <Tap
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}

@@ -1,1 +1,91 @@
-export const activity = {};
+const record = (noun) => ({
+  created: `added ${noun} %{label}`,
+  edited: `edited ${noun} %{label}`,
+  deleted: `deleted ${noun} %{label}`,
+  archived: `archived ${noun} %{label}`,
+  restored: `restored ${noun} %{label}`,
+});
+
+export const activity = {
+  title: 'Activity log',
+  member: 'Member',
+  everyone: 'Everyone',
+  client: 'The client',
+  empty: 'Nothing yet',
+  emptyHint: 'Every change is listed here, with who made it and when.',
+  // What follows the actor's name, by table and action. `other` stands for any action not named.
+  did: {
+    other: 'made a change',
+    workspaces: { other: 'edited the workspace %{label}' },
+    business_settings: { other: 'edited the business details' },
+    brandings: { other: 'edited the branding' },
+    clients: record('the client'),
+    projects: record('the project'),
+    tasks: {
+      ...record('the task'),
+      completed: 'completed the task %{label}',
+      reopened: 'reopened the task %{label}',
+    },
+    evidence: {
+      ...record('a'),
+      annotated: 'marked up a %{label}',
+      moved: 'moved a %{label} to another project',
+    },
+    documents: {
+      ...record('the document'),
+      created: 'created %{label}',
+      edited: 'edited %{label}',
+      converted: 'converted an estimate: %{label}',
+    },
+    document_events: {
+      sent: 'sent %{label}',
+      viewed: 'opened %{label}',
+      voided: 'voided %{label}',
+      restyled: 'refreshed the look of %{label}',
+      late_fee: 'charged a late fee of %{amount} on %{label}',
+      waiver: 'waived the late fee on %{label}',
+    },
+    signoffs: {
+      approved: 'took a signed approval of %{label}',
+      declined: 'took a signed refusal of %{label}',
+    },
+    payments: {
+      payment: 'recorded a payment of %{amount} for %{label}',
+      corrected: 'corrected a payment for %{label} to %{amount}',
+      undone: 'reversed a mistaken entry of %{amount} for %{label}',
+      bounced: 'marked a payment of %{amount} for %{label} as bounced',
+      chargeback: 'recorded a chargeback of %{amount} for %{label}',
+      refund: 'refunded %{amount} for %{label}',
+      write_off: 'wrote off %{amount} of %{label}',
+      credit: 'applied %{amount} of credit to %{label}',
+      reviewed: 'confirmed a flagged payment for %{label}',
+    },
+    expenses: record('an expense of %{amount}:'),
+    inventory_items: record('the item'),
+    inventory_prices: { other: 'changed the price of %{label}' },
+    stock_moves: {
+      receive: 'received %{label}',
+      transfer: 'transferred %{label}',
+      use: 'used %{label}',
+      adjust: 'adjusted the stock of %{label}',
+    },
+    members: {
+      invited: 'invited %{label}',
+      revoked: 'revoked the invitation for %{label}',
+      joined: 'joined the workspace',
+      left: 'left the workspace',
+      removed: 'removed %{label}',
+      made_admin: 'made %{label} an admin',
+      made_field: 'made %{label} a field worker',
+    },
+    assignments: {
+      assigned: 'shared a project: %{label}',
+      unassigned: 'stopped sharing a project: %{label}',
+    },
+  },
+  clientDid: {
+    viewed: 'opened %{label}',
+    approved: 'approved %{label}',
+    declined: 'declined %{label}',
+  },
+};

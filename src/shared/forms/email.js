@@ -1,6 +1,5 @@
+import { isEmail } from '#invoicing/email.js';
 import { t } from '../../i18n';
-
-const ADDRESS = /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/;
 
 /** Reads an address as it is typed or pasted: any case, `mailto:`, or `Name <address>`. */
 export function readEmail(input) {
@@ -8,7 +7,5 @@ export function readEmail(input) {
     .trim()
     .replace(/^mailto:/i, '')
     .toLowerCase();
-  return value.length <= 254 && ADDRESS.test(value)
-    ? { value }
-    : { error: t('common.field.email') };
+  return isEmail(value) ? { value } : { error: t('common.field.email') };
 }
