@@ -4,7 +4,7 @@ import { AppState, Platform } from 'react-native';
 import { secrets } from './secrets';
 import { timedFetch } from './timedFetch';
 
-const SESSION_KEY = 'ridgebook.session';
+export const SESSION_KEY = 'ridgebook.session';
 const SIGN_OUT_PATIENCE_MS = 3000;
 
 const settings = Constants.expoConfig?.extra?.supabase;

@@ -53,10 +53,8 @@ test('tasks, an expense and stock reach the reports and the log; stock stays abo
   page.once('filechooser', (chooser) =>
     chooser.setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer }),
   );
-  await button(page, /Choose/)
-    .first()
-    .click();
-  await expect(button(page, /View/)).toBeVisible();
+  await button(page, 'Choose photo').click();
+  await expect(button(page, /Enlarge/)).toBeVisible();
   await context.setOffline(true);
   await inspect(page, 'expense-form');
   await fill(page, {

@@ -1,4 +1,4 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,11 +21,9 @@ export default function SheetFrame({ title, onClose, footer, scroll = true, abov
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          focusable={false}
-          tabIndex={-1}
-          onPress={onClose}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
         <KeyboardAvoidingView
