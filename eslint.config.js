@@ -23,7 +23,10 @@ module.exports = [
   {
     files: ['**/*.{js,jsx,mjs}'],
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+    },
     rules: {
       'no-undef': 'error',
       'no-empty': 'error',
