@@ -24,6 +24,8 @@ import { summaryOf } from './summary.js';
 import { photosPerRowOf } from './templates.js';
 
 const PROVISIONAL = 'Draft: this number is provisional and will change.';
+// About what fits to the left of the totals.
+const BESIDE = { letters: 65, lines: 9 };
 
 const isPartlyTaxed = ({ lines, taxRate }) =>
   Number(taxRate) > 0 && new Set(lines.map((line) => Boolean(line.taxable))).size > 1;
@@ -46,42 +48,49 @@ function lineTable({ document, totals: { lineAmounts } }, { money, price, number
   });
 }
 
-function sumRows(settlement, { money, number }) {
-  const { document, totals: work, lateFee, paid, writtenOff, deposit } = settlement;
+function sumRows(settlement, { money, number, day }) {
+  const { document, totals: work, lateFee, payments, deposit, depositDue } = settlement;
   const row = (label, cents, style) => ({ label, value: money(cents), style });
   const taxBase = isPartlyTaxed(document) ? ` of ${money(work.taxable)}` : '';
-  const showsBalance = document.kind === 'invoice' || paid > 0;
-  return [
+  const isInvoice = document.kind === 'invoice';
+  const depositRow = () => row(`Deposit (${number(document.depositPercent)}%)`, deposit, 'memo');
+  const received = payments.map((line) => row(`${line.label} · ${day(line.day)}`, -line.amount));
+  const charges = [
     row('Subtotal', work.subtotal),
     work.tax && row(`Tax (${number(document.taxRate)}%${taxBase})`, work.tax),
     lateFee && row('Late fee', lateFee),
-    row('Total', settlement.total, showsBalance ? 'total' : 'due'),
-    deposit && row(`Deposit (${number(document.depositPercent)}%)`, deposit, 'memo'),
-    paid && row('Paid', -paid),
-    writtenOff && row('Written off', -writtenOff),
-    showsBalance && row('Balance due', settlement.balance, 'due'),
+    row('Total', settlement.total, isInvoice ? 'total' : 'due'),
   ];
+  if (!isInvoice) return [...charges, deposit && depositRow(), ...received];
+  const balance = row('Balance due', settlement.balance, 'due');
+  return [...charges, ...received, balance, depositDue && depositRow()];
 }
-
-const paymentTable = ({ payments }, { money, day }) =>
-  payments.length > 0 &&
-  table({
-    title: 'Payments',
-    columns: [
-      { title: 'Date' },
-      { title: 'Payment', wide: true },
-      { title: 'Amount', figures: true },
-    ],
-    rows: payments.map((line) => [day(line.day), line.label, money(line.amount)]),
-  });
 
 function termsText({ document, balance, lateFeeWaived }, look, { number }) {
   const mayCharge = document.kind === 'estimate' || (balance > 0 && !lateFeeWaived);
   const lateFee =
     mayCharge &&
     Number(document.lateFeePercent) > 0 &&
-    `A one-time late fee of ${number(document.lateFeePercent)}% applies to any balance unpaid after the due date.`;
+    `A one-time fee of ${number(document.lateFeePercent)}% applies to an overdue balance.`;
   return [lateFee, look.standardTerms].filter(Boolean).join('\n');
+}
+
+/** The small print as `{ beside, below }`: beside the totals while it is short, and the rest at full width. */
+function smallPrint(settlement, look, formats) {
+  const { document, balance, depositDue } = settlement;
+  const asksForMoney = (document.kind === 'invoice' ? balance : depositDue) > 0;
+  const texts = {
+    'How to pay': asksForMoney && look.paymentInstructions,
+    Notes: document.notes,
+    Terms: termsText(settlement, look, formats),
+  };
+  const placed = { beside: [], below: [] };
+  let lines = 0;
+  for (const [title, text] of Object.entries(texts).filter(([, written]) => written)) {
+    for (const line of text.split('\n')) lines += Math.ceil(line.length / BESIDE.letters) || 1;
+    placed[lines <= BESIDE.lines ? 'beside' : 'below'].push(passage(title, text));
+  }
+  return placed;
 }
 
 const signers = ({ settlement: { signoff }, look, images }, { day }) => [
@@ -113,24 +122,19 @@ export function renderDocument(input, frame) {
     },
     project && { title: 'Job', name: project.name, lines: [project.siteAddress] },
   ];
-  const asksForMoney = (isInvoice ? settlement.balance : settlement.depositDue) > 0;
+  const { beside, below } = smallPrint(settlement, look, formats);
   const body = [
     letterhead(look, summary),
     notice(!document.number && PROVISIONAL),
     parties({ ...summary, people }),
     lineTable(settlement, formats),
-    totals(
-      sumRows(settlement, formats),
-      passage('How to pay', asksForMoney && look.paymentInstructions),
-    ),
-    paymentTable(settlement, formats),
-    passage('Notes', document.notes),
-    passage('Terms', termsText(settlement, look, formats)),
+    totals(sumRows(settlement, formats), beside),
+    below,
     signatures(signers(input, formats)),
-    gallery(attached(document, evidence), images.photos ?? {}, photosPerRowOf(look)),
   ];
+  const appendix = gallery(attached(document, evidence), images.photos ?? {}, photosPerRowOf(look));
   const title = `${summary.title} ${summary.number} from ${look.name}`;
-  return paperOf({ ...frame, look, title, body });
+  return paperOf({ ...frame, look, title, body, appendix });
 }
 
 /** The same, as HTML alone. */

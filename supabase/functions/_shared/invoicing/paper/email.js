@@ -10,8 +10,8 @@ const broken = (text) => text.split(/\r?\n/).map((line, at) => [at > 0 && markup
 const paragraph = (text, style = '') =>
   Boolean(text) && markup`<p dir="auto" style="margin:0 0 16px;${style}">${broken(text)}</p>`;
 
-function logoOf({ logo, logoSize, logoTone }, { ink }) {
-  const plate = logoTone === 'light' ? ink : WHITE;
+function logoOf({ logo, logoSize, logoTone }, primary) {
+  const plate = logoTone === 'light' ? primary.plate : WHITE;
   const size = `max-width:220px;max-height:${LOGO_HEIGHTS[logoSize] ?? LOGO_HEIGHTS.medium}px`;
   return (
     Boolean(logo) &&

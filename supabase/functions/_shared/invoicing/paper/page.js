@@ -21,11 +21,11 @@ const forScreen = markup`
 
 /**
  * A whole HTML page, as a string, in the look's template and colors. `body` is a list of parts (see
- * parts.js) or other `markup`, and the look's footer follows it. The `medium` 'print' lays it out on
- * the look's sheet, and 'screen' fits any window from 320 px up. `head` is further markup for the
- * head, such as styles; `after` follows the sheet.
+ * parts.js) or other `markup`; the look's footer follows it, then any `appendix`. The `medium`
+ * 'print' lays it out on the look's sheet, and 'screen' fits any window from 320 px up. `head` is
+ * further markup for the head, such as styles; `after` follows the sheet.
  */
-export function paperPage({ look, title, body, medium = 'print', head, after }) {
+export function paperPage({ look, title, body, appendix, medium = 'print', head, after }) {
   const palette = paletteOf(look);
   return String(markup`<!doctype html>
 <html lang="en">
@@ -40,6 +40,7 @@ export function paperPage({ look, title, body, medium = 'print', head, after }) 
   <main class="sheet">
     ${body}
     ${look.footer ? markup`<footer class="closing typed">${look.footer}</footer>` : null}
+    ${appendix}
   </main>
   ${after}
 </body>

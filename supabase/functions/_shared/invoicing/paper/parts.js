@@ -73,12 +73,14 @@ const headline = ({ label, value, detail, seal }) => markup`
  */
 export const parties = ({ people = [], facts = [], figure }) => markup`
   <section class="parties">
-    ${when(figure, headline)}
     ${each(people, party)}
-    ${facts.some(Boolean) && markup`<dl class="facts">${pairs(facts)}</dl>`}
+    <div class="glance">${[
+      when(figure, headline),
+      facts.some(Boolean) && markup`<dl class="facts">${pairs(facts)}</dl>`,
+    ]}</div>
   </section>`;
 
-/** A table cell with a smaller second line. */
+/** A table cell with a remark in smaller type. */
 export const detailed = (text, detail) =>
   markup`${text}${when(detail, () => markup`<small>${detail}</small>`)}`;
 
@@ -100,8 +102,8 @@ export function table({ title, columns, rows, foot }) {
 }
 
 /**
- * Sums on the right, from `rows` of `{ label, value, style }`. The style 'total' is bold and 'due'
- * is the colored last line. `aside` is a short part that stands to their left.
+ * Sums on the right, from `rows` of `{ label, value, style }`. The style 'total' is bold, 'due'
+ * is the colored line and 'memo' is gray. `aside` is a short part that stands to their left.
  */
 export const totals = (rows, aside) => markup`
   <section class="sums">

@@ -5,11 +5,12 @@ import { stampLines } from '../stamp.js';
 const STAGES = { before: 'Before', during: 'During', after: 'After' };
 
 // How high a picture may stand, in percent of its column's width, so that whole rows fill a page.
-const TALLEST = { 1: 59, 2: 117, 3: 106, 4: 134 };
+const TALLEST = { 1: 61, 2: 117, 3: 106, 4: 134 };
+const BESIDE_CAPTION = 73;
 
 function picture(item, { src, href } = {}, name, across) {
   const shape = item.width > 0 && item.height > 0 ? item.width / item.height : 4 / 3;
-  const style = `width: ${Math.min(100, TALLEST[across] * shape).toFixed(3)}%`;
+  const style = `width: ${Math.min(across === 1 ? BESIDE_CAPTION : 100, TALLEST[across] * shape).toFixed(3)}%`;
   const content = [
     markup`<i style="padding-top: ${(100 / shape).toFixed(3)}%"></i>`,
     src

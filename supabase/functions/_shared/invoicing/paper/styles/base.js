@@ -13,10 +13,10 @@ body {
   color: ${TEXT}; line-height: 1.4;
   font-family: 'Helvetica Neue', Roboto, 'Segoe UI', Arial, sans-serif;
 }
-.sheet { font-size: 13px; background: #fff; overflow-wrap: anywhere; }
-.sheet > * + * { margin-top: 1.7em; }
+.sheet { font-size: 12.5px; background: #fff; overflow-wrap: anywhere; }
+.sheet > * + * { margin-top: 1.6em; }
 .sheet h2 {
-  margin-bottom: .45em; color: ${primary.ink}; font-size: .8em; letter-spacing: .06em;
+  margin-bottom: .35em; color: ${primary.ink}; font-size: .8em; letter-spacing: .06em;
   text-transform: uppercase; text-align: left; break-after: avoid;
 }
 .sheet small { display: block; color: ${MUTED}; font-size: .88em; }
@@ -31,7 +31,7 @@ body {
 .logo img { display: block; max-width: 15em; max-height: 5.6em; }
 .logo.small { font-size: .7em; }
 .logo.large { font-size: 1.4em; }
-.logo.light { padding: .7em; background: ${primary.ink}; }
+.logo.light { padding: .7em; background: ${primary.plate}; }
 .business p:not(.name) { font-size: .9em; }
 .business span:not(:last-child)::after { content: '\\a0\\a0\\b7\\a0'; }
 .business .name, .title h1 { line-height: 1.15; }
@@ -42,11 +42,15 @@ body {
 .facts > div, .totals > div { display: flex; justify-content: space-between; gap: 1.5em; }
 .facts > div + div { margin-top: .2em; }
 .facts dd { font-weight: 700; text-align: right; }
-.headline { align-items: center; justify-content: space-between; gap: .6em 1.5em; }
+.glance { display: flex; max-width: 100%; }
+.glance:empty { display: none; }
+.glance:only-child { flex: 1; }
+.headline { flex-wrap: wrap; align-items: center; justify-content: space-between; gap: .5em 1em; }
+.sheet .headline h2 { margin-bottom: .1em; }
 .amount { color: ${accent.ink}; font-weight: 700; line-height: 1.1; }
 .seal {
   padding: .1em .55em; border: .14em solid; border-radius: .25em; color: ${MUTED}; background: #fff;
-  font-size: 1.6em; font-weight: 700; letter-spacing: .08em; white-space: nowrap;
+  font-size: 1.3em; font-weight: 700; letter-spacing: .05em; white-space: nowrap;
 }
 .seal.good { color: #14692F; }
 .seal.bad { color: #B3160C; }
@@ -60,18 +64,19 @@ body {
 .rows th:not(.wide) { width: 1%; }
 .rows .figures { min-width: 72px; text-align: right; }
 .rows td.wide { white-space: pre-line; unicode-bidi: plaintext; }
+.rows small { display: inline-block; margin-left: .7em; }
 .rows .foot { font-weight: 700; break-before: avoid; }
 .figures, .totals dd { font-variant-numeric: tabular-nums; white-space: nowrap; }
 
 .sheet > .sums { margin-top: .9em; }
 .sums { flex-direction: row-reverse; align-items: flex-start; gap: 1.4em 3em; }
 .aside { flex: 1; padding-top: .5em; }
-.aside > * + * { margin-top: 1.2em; }
-.totals { flex: none; min-width: 21em; }
+.aside > * + * { margin-top: 1em; }
+.totals { flex: none; min-width: 22em; max-width: 55%; }
 .totals > div { padding: .28em .8em; }
 .totals .total, .totals .due { font-weight: 700; }
 .totals .total { margin-top: .3em; padding-top: .5em; border-top: 1px solid ${TEXT}; }
-.totals .due { margin-top: .4em; padding: .55em .7em; font-size: 1.15em; }
+.totals .due { margin: .4em 0 .2em; padding: .55em .7em; font-size: 1.15em; }
 
 .signatures { flex-wrap: wrap; gap: 1.5em 3em; }
 .signature { width: 19em; max-width: 100%; }
@@ -80,8 +85,9 @@ body {
 .ink img { width: 100%; height: 100%; object-fit: contain; object-position: left bottom; }
 .closing { padding-top: .9em; border-top: 1px solid ${RULE}; color: ${MUTED}; font-size: .9em; text-align: center; break-before: avoid; }
 
-.sheet > .photos + .photos { margin-top: 1em; }
+.sheet > .photos + .photos { margin-top: 1.1em; }
 .photo-row { gap: 1.2em 2%; align-items: flex-start; }
+.across-1 { padding-bottom: .4em; }
 .across-1 .photo { display: flex; gap: .5em 1.4em; width: 100%; align-items: flex-start; }
 .across-2 { column-gap: 5%; }
 .across-2 .photo { width: 47.5%; }
@@ -93,7 +99,7 @@ body {
 .picture svg { pointer-events: none; }
 .absent { display: flex; align-items: center; justify-content: center; padding: 1em; color: ${MUTED}; font-size: .9em; text-align: center; }
 .photo figcaption { flex: 1; margin-top: .45em; font-size: .9em; line-height: 1.3; }
-.photo b { color: ${primary.ink}; }
+.photo b { margin-right: .4em; color: ${primary.ink}; }
 .across-1 figcaption { margin-top: 0; font-size: 1em; line-height: 1.4; }
 .across-1 b, .across-1 small span { display: block; }
 .across-1 small { margin-top: .6em; }

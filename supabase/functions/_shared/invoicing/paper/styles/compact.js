@@ -7,7 +7,7 @@ export const compactStyles = ({ primary, accent }) => `
 .sheet h2 { margin-bottom: .25em; font-size: .85em; }
 .letterhead { align-items: center; }
 .brand { flex: 1; }
-.logo img { max-width: 13em; max-height: 4.6em; }
+.logo img { max-width: 13em; max-height: 4.4em; }
 .business { color: ${MUTED}; }
 .business p:not(.name) { font-size: .95em; }
 .business .name { margin-bottom: .15em; color: ${primary.ink}; font-size: 1.5em; }
@@ -16,16 +16,17 @@ export const compactStyles = ({ primary, accent }) => `
 .title p { font-size: 1.2em; font-weight: 700; }
 
 .parties { padding: .9em 1.1em; border-left: 4px solid ${accent.fill}; background: ${primary.tint}; }
-.headline { order: 1; flex-direction: column; align-items: flex-end; text-align: right; }
-.headline h2 { text-align: inherit; }
+.glance { flex-direction: row-reverse; justify-content: space-between; gap: 1em 2.5em; }
+.headline { flex-flow: column; align-items: flex-end; justify-content: flex-start; text-align: right; }
+.sheet .headline h2 { text-align: inherit; }
 .amount { color: ${primary.ink}; font-size: 1.8em; }
 .seal { font-size: 1.2em; }
 
 .rows th { padding: .5em .95em; color: ${primary.onFill}; background: ${primary.fill}; font-size: .85em; }
-.rows td { padding: .27em .8em; border: 0; }
+.rows td { padding: .22em .8em; border: 0; }
 .rows tr:nth-child(even) td { background: #F1F3F5; }
 .rows tr:last-child td { border-bottom: 1px solid ${primary.ink}; }
-.rows small { display: inline; margin-left: .7em; font-size: .95em; }
+.rows small { font-size: .95em; }
 .sheet > .sums { margin-top: .5em; }
 .aside > * + * { margin-top: .8em; }
 .totals > div { padding: .18em .8em; }

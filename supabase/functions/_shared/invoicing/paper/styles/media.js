@@ -25,13 +25,15 @@ export const pageRule = (sheet, title) => `
 
 /**
  * The same width in print and in a preview, so that lines break alike. WebKit scales a fixed width
- * to fit its page, which also gives its type the same size as Chromium's.
+ * to fit its page, which also gives its type the same size as Chromium's. On a paper of one
+ * page, the sticky footer sinks to the bottom.
  */
 export const sheetStyles = (sheet) => `
-.sheet { box-sizing: content-box; width: ${sheet.innerWidth}px; }
+.sheet { box-sizing: content-box; width: ${sheet.innerWidth}px; min-height: ${sheet.innerHeight - 8}px; }
+.closing:last-child { position: sticky; top: ${sheet.height}px; }
 @media screen {
   .sheet {
-    min-height: ${sheet.innerHeight}px; margin: ${PREVIEW_GUTTER}px auto; padding: ${sheet.margin}px;
+    margin: ${PREVIEW_GUTTER}px auto; padding: ${sheet.margin}px;
     box-shadow: 0 2px 12px rgba(0, 0, 0, .18);
   }
 }`;
@@ -50,11 +52,11 @@ export const screenStyles = `
   .brand { flex-wrap: wrap; }
   .logo img { max-width: min(15em, 100vw - 116px); }
   .title { max-width: none; text-align: left; }
-  .headline { flex-flow: row wrap; align-items: center; width: 100%; text-align: left; }
+  .parties .glance { flex-direction: column; width: 100%; min-width: 0; }
+  .headline { flex-flow: row wrap; align-items: center; text-align: left; }
   .amount { font-size: min(2.4em, 10vw); }
-  .seal { font-size: 1.2em; }
-  .facts, .photo-row .photo { width: 100%; }
-  .totals { min-width: 0; }
+  .photo-row .photo { width: 100%; }
+  .totals { min-width: 0; max-width: none; }
   .picture { min-width: 100%; }
   .rows, .rows caption, .rows tbody { display: block; }
   .rows thead { display: none; }
