@@ -1,1 +1,50 @@
-export const reports = {};
+export const reports = {
+  one: 'Report',
+  export: 'Export PDF',
+  period: 'Period',
+  unit: { month: 'Month', quarter: 'Quarter', year: 'Year' },
+  earlier: 'Earlier',
+  later: 'Later',
+  amount: 'Amount',
+  locked: 'Profit and loss, with charts',
+
+  profitAndLoss: 'Profit and loss',
+  profitNote: 'Revenue is money applied to invoices, without its tax. Expenses include theirs.',
+  revenue: 'Revenue',
+  expenses: 'Expenses',
+  totalExpenses: 'Total expenses',
+  profit: 'Profit',
+  loss: 'Loss',
+
+  taxTitle: 'Tax',
+  tax: 'Tax collected',
+  taxNote: 'Each payment carries its share of its invoice’s tax.',
+  taxNoteHeld:
+    'Each payment carries its share of its invoice’s tax. Deposits and credit, %{held} at the end of this period, count once they are applied to an invoice.',
+  beforeTax: 'Revenue before tax',
+  held: 'Change in deposits and credit held',
+  excess: 'Refunded in excess',
+  received: 'Money received',
+
+  aging: 'Aging',
+  agingNote: 'Unpaid invoices by days past due, as of %{today}.',
+  pastDue: 'Days past due',
+  bucket: {
+    current: 'Current',
+    '1-30': '1–30 days',
+    '31-60': '31–60 days',
+    '61-90': '61–90 days',
+    '90+': 'Over 90 days',
+  },
+  bucketShort: {
+    current: 'Current',
+    '1-30': '1–30',
+    '31-60': '31–60',
+    '61-90': '61–90',
+    '90+': '90+',
+  },
+  invoices: { one: '1 invoice', other: '%{count} invoices' },
+  owed: 'Total owed',
+  owedOn: { one: '%{amount} owed on 1 invoice', other: '%{amount} owed on %{count} invoices' },
+  emptyBucket: 'Nothing is owed here',
+};
