@@ -1,5 +1,6 @@
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
+import { readAccess } from '../../shared/access/access';
 import { readOnlyRefusal } from '../../shared/access/planLimits';
 import { fileOf } from '../../shared/media/localFiles';
 import { localPathOf } from '../../shared/media/openFile';
@@ -8,32 +9,45 @@ const fileId = (variant) =>
   `(select id from {files} where ownerId = e.id and variant = '${variant}'
     order by localPath is null, createdAt desc limit 1) as ${variant}Id`;
 
-// `day` is the one on the stamp: the day at the site, wherever the evidence is looked at.
+// The day on the stamp: the one at the site, wherever the evidence is looked at.
+const DAY = `date(capturedAt, utcOffsetMinutes || ' minutes')`;
+
 const SELECT = `
-  select e.*, date(e.capturedAt, e.utcOffsetMinutes || ' minutes') as day,
+  select e.*, ${DAY} as day,
     (select name from {projects} where id = e.projectId) as projectName,
     (select coalesce(name, email) from {members} where id = e.createdBy) as authorName,
+    exists (select 1 from {files} where ownerId = e.id and variant = 'original'
+      and localPath is not null) as originalIsHere,
     ${['original', 'stamped', 'print', 'thumb'].map(fileId)}`;
 
-// `filter` is a stage or a type; without one, or without a project, nothing is left out.
-const matching = (projectId) => `
-  select id from {evidence}
-  where deletedAt is null and ${projectId ? 'projectId = ?' : '? is null'}
-    and coalesce(?, type) in (type, stage)
-  order by capturedAt desc, rowid desc`;
+/** `filter` is a stage or a type. Each of the three is optional. */
+function matching({ projectId, filter, day }) {
+  const conditions = [
+    [' and projectId = ?', projectId],
+    [' and ? in (type, stage)', filter],
+    [` and ${DAY} = ?`, day],
+  ].filter(([, value]) => value);
+  return {
+    sql: `select id from {evidence} where deletedAt is null ${conditions.map(([sql]) => sql).join('')}
+          order by capturedAt desc, rowid desc`,
+    params: conditions.map(([, value]) => value),
+  };
+}
 
 /** A page of evidence, newest first, each with the id of its file of each variant, as `thumbId`. */
-export const listEvidence = (reader, { projectId, filter, limit, offset = 0 }) =>
-  reader.rows(
+export function listEvidence(reader, { limit, offset = 0, ...wanted }) {
+  const { sql, params } = matching(wanted);
+  return reader.rows(
     'evidence',
-    `${SELECT} from {evidence} e where e.id in (${matching(projectId)} limit ? offset ?)
+    `${SELECT} from {evidence} e where e.id in (${sql} limit ? offset ?)
      order by e.capturedAt desc, e.rowid desc`,
-    [projectId || null, filter ?? null, limit, offset],
+    [...params, limit, offset],
   );
+}
 
-export async function listEvidenceIds(reader, { projectId, filter }) {
-  const rows = await reader.all(matching(projectId), [projectId || null, filter ?? null]);
-  return rows.map(({ id }) => id);
+export async function listEvidenceIds(reader, wanted) {
+  const { sql, params } = matching(wanted);
+  return (await reader.all(sql, params)).map(({ id }) => id);
 }
 
 /** The evidence with these ids, in their order, without any that is deleted. */
@@ -47,23 +61,49 @@ export const evidenceByIds = (reader, ids) =>
 
 export const readEvidence = async (reader, id) => (await evidenceByIds(reader, [id]))[0] ?? null;
 
+/**
+ * `{ evidence, previous, next, index, count }` for `id` among `ids` or, without them, among its
+ * project's evidence under `filter`. Once retagged out of the filter, it stands among all.
+ */
+export async function readViewing(reader, { id, ids, filter }) {
+  const evidence = await readEvidence(reader, id);
+  if (!evidence) return null;
+  const { projectId, type, stage } = evidence;
+  const all = ids?.includes(id)
+    ? (await evidenceByIds(reader, ids)).map((each) => each.id)
+    : await listEvidenceIds(reader, {
+        projectId,
+        filter: [type, stage].includes(filter) && filter,
+      });
+  const index = all.indexOf(id);
+  const [previous, next] = await Promise.all(
+    [index - 1, index + 1].map((at) => readEvidence(reader, all[at])),
+  );
+  return { evidence, previous, next, index, count: all.length };
+}
+
 /** Admins change any evidence; a field worker, only their own. */
 export const mayChange = (access, memberId, evidence) =>
   access.isAdmin || evidence.createdBy === memberId;
 
+async function checkChangeable(reader, ids) {
+  const access = await readAccess(reader);
+  const all = await evidenceByIds(reader, ids);
+  if (all.length < ids.length) throw new Refusal(t('common.error.gone'));
+  if (!all.every((evidence) => mayChange(access, reader.memberId, evidence))) {
+    throw new Refusal(t('evidence.onlyOwn'), { code: 'role' });
+  }
+  // The write path checks the project that evidence ends up in, and a move also leaves one.
+  for (const projectId of new Set(all.map((evidence) => evidence.projectId))) {
+    const readOnly = await readOnlyRefusal(reader, access, { projectId });
+    if (readOnly) throw readOnly;
+  }
+}
+
 /** Changes all of `ids` or, if any may not be changed, none. */
 async function changeAll(tx, ids, values, wording) {
-  for (const id of ids) {
-    const evidence = await tx.get('evidence', id);
-    if (!evidence || evidence.deletedAt) throw new Refusal(t('common.error.gone'));
-    if (!mayChange(tx.access, tx.memberId, evidence)) {
-      throw new Refusal(t('evidence.onlyOwn'), { code: 'role' });
-    }
-    // The write path checks the project that evidence ends up in, and a move also leaves one.
-    const readOnly = await readOnlyRefusal(tx, tx.access, evidence);
-    if (readOnly) throw readOnly;
-    await tx.update('evidence', id, values, wording);
-  }
+  await checkChangeable(tx, ids);
+  for (const id of ids) await tx.update('evidence', id, values, wording);
 }
 
 /** `log: false` keeps the later strokes of one sitting out of the activity log. */
@@ -85,6 +125,7 @@ export const moveEvidence = (store, ids, projectId) =>
 
 /** Refuses, naming the documents, if a client has been sent or has signed for any of `ids`. */
 export async function checkRemovable(reader, ids) {
+  await checkChangeable(reader, ids);
   const wanted = JSON.stringify(ids);
   const holders = await reader.all(
     `select coalesce(number, provisionalNumber) as number from {documents} where id in (
@@ -106,13 +147,12 @@ export async function checkRemovable(reader, ids) {
 export const removeEvidence = (store, ids) =>
   store.write(async (tx) => {
     await checkRemovable(tx, ids);
-    await changeAll(tx, ids, { deletedAt: tx.now() });
+    for (const id of ids) await tx.remove('evidence', id);
   });
 
 /** Whether the original's bytes still have the SHA-256 that was recorded at capture. */
 export async function originalIsIntact(store, evidence) {
   const original = await fileOf(store, evidence.id, 'original');
-  if (!original) throw new Refusal(t('evidence.notArrived'), { code: 'notArrived' });
   const bytes = await store.files.read(await localPathOf(store, original));
   return (await store.sha256(bytes)) === evidence.sha256;
 }

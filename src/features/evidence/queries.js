@@ -1,16 +1,16 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
-import { evidenceByIds, listEvidence, listEvidenceIds, readEvidence } from './api';
+import { useAccess, useStore } from '../../shared/query/storeContext';
+import { evidenceByIds, listEvidence, mayChange, readViewing } from './api';
 
 const TILES_PER_PAGE = 60;
+const STEADY = { placeholderData: keepPreviousData };
 
 export const useEvidencePages = (filter) =>
   useLocalPages('evidencePages', filter, listEvidence, { limit: TILES_PER_PAGE });
 
-export const useEvidenceIds = (filter, options) =>
-  useLocalQuery('evidenceIds', filter, listEvidenceIds, options);
+export const useEvidenceByIds = (ids) => useLocalQuery('evidenceByIds', ids, evidenceByIds, STEADY);
 
-export const useEvidenceByIds = (ids) =>
-  useLocalQuery('evidenceByIds', ids, evidenceByIds, { placeholderData: keepPreviousData });
+export const useViewing = (place) => useLocalQuery('viewing', place, readViewing, STEADY);
 
-export const useEvidence = (id) => useLocalQuery('evidence', id, readEvidence);
+export const useMayChange = (evidence) => mayChange(useAccess(), useStore().memberId, evidence);

@@ -46,12 +46,14 @@ export function labelFrame(mark, width, height, unit = unitOf(width, height)) {
   const fontSize = SIZE.type * unit;
   const padding = SIZE.padding * unit;
   const text = Array.from(mark.text).slice(0, LIMITS.name).join('');
-  const lines = wrapText(text, Math.min(16, Math.floor((width * 0.84) / fontSize)));
+  const lines = wrapText(text, Math.min(16, Math.floor((width * 0.83) / fontSize)));
   const plate = {
     width: Math.max(0, ...lines.map(textWidth)) * fontSize + 2 * padding,
     height: lines.length * LINE_HEIGHT * fontSize + padding,
   };
-  if (plate.height > height) return labelFrame(mark, width, height, unit * 0.8);
+  if (plate.width > width || plate.height > height) {
+    return labelFrame(mark, width, height, unit * 0.8);
+  }
 
   const [[x, y]] = pointsIn(mark, width, height);
   const inside = (middle, size, room) => Math.max(0, Math.min(middle - size / 2, room - size));
