@@ -3,6 +3,7 @@ import { Chips, PagedList, SearchBox, Text } from '../../components/ui';
 import { MOST_COUNTED } from '../../src/features/documents/lists';
 import { useDocumentCount, useDocumentPages } from '../../src/features/documents/queries';
 import { t } from '../../src/i18n';
+import { ROWS_PER_PAGE } from '../../src/shared/query/hooks';
 import DocumentCard, { DocumentColumns } from './DocumentCard';
 
 const filtersOf = (...statuses) => [
@@ -19,7 +20,13 @@ const FILTERS = {
 export default function DocumentList({ kind, header, createFirst, status, onStatus }) {
   const [search, setSearch] = useState('');
   const documents = useDocumentPages({ kind, status, search });
-  const { data: count } = useDocumentCount({ kind, status, search });
+  const loaded = documents.data?.length;
+  const many = loaded >= ROWS_PER_PAGE;
+  const counted = useDocumentCount(
+    { kind, status, search },
+    { enabled: many && !documents.isPlaceholderData },
+  );
+  const count = many ? (counted.data ?? loaded) : loaded;
   const shown = count > MOST_COUNTED ? `${MOST_COUNTED.toLocaleString('en')}+` : count;
   const empty = createFirst
     ? {

@@ -27,9 +27,11 @@ function byWords(search) {
 
 function matching(reader, { kind, status, due, search, projectId, clientId }) {
   const byDueDate = Boolean(due) || status === 'overdue';
+  // A plus keeps SQLite off that column's indexes, here in favor of the project's or the client's.
+  const kindIs = projectId || clientId ? '+kind = ?' : 'kind = ?';
   const conditions = [
     [LISTED],
-    (kind || byDueDate) && ['kind = ?', kind ?? 'invoice'],
+    (kind || byDueDate) && [kindIs, kind ?? 'invoice'],
     projectId && ['projectId = ?', projectId],
     clientId && ['clientId = ?', clientId],
     status && (GROUPS.has(status) ? [GROUPS.get(status)] : ['status = ?', status]),

@@ -10,8 +10,11 @@ import { roomRefusal } from './save';
 export const useDocumentPages = (filter, options) =>
   useLocalPages('documents', filter, listDocuments, options);
 
-export const useDocumentCount = (filter) =>
-  useLocalQuery('documentCount', filter, countDocuments, { placeholderData: keepPreviousData });
+export const useDocumentCount = (filter, options) =>
+  useLocalQuery('documentCount', filter, countDocuments, {
+    placeholderData: keepPreviousData,
+    ...options,
+  });
 
 export const useDocument = (id) => useLocalQuery('document', id, readDocument);
 

@@ -1,0 +1,67 @@
+import {
+  convertEstimate,
+  listDocuments,
+  readDocument,
+  saveDocument,
+} from '../../src/features/documents/api';
+import { recordPayment } from '../../src/features/payments/api';
+import { syncOnce } from '../../src/shared/sync/syncOnce';
+import { newOwner } from '../support/accounts';
+import { secondDevice } from '../support/devices';
+import { addEstimate, drawSignature, signOff } from '../support/documents';
+
+async function twoDevices() {
+  const owner = await newOwner();
+  const signature = await drawSignature(owner.store);
+  const estimate = await addEstimate(owner.store, { depositPercent: '50', signature });
+  const stores = [owner.store, (await secondDevice(owner)).store];
+  async function syncBoth() {
+    for (const store of [...stores, ...stores]) await syncOnce(store);
+    for (const store of stores) expect(await store.all('select * from {outbox}')).toEqual([]);
+  }
+  return { estimate, stores, syncBoth };
+}
+
+test('two devices that convert one estimate make one invoice, with all that was paid', async () => {
+  const { estimate, stores, syncBoth } = await twoDevices();
+  await signOff(stores[0], estimate);
+  await recordPayment(stores[0], { documentId: estimate.id, amount: 11000, method: 'check' });
+  await syncBoth();
+
+  await convertEstimate(stores[0], estimate.id);
+  const { id } = await convertEstimate(stores[1], estimate.id);
+  await recordPayment(stores[1], { documentId: id, amount: 1000, method: 'cash' });
+  await syncBoth();
+
+  for (const store of stores) {
+    expect(await listDocuments(store, { kind: 'invoice', limit: 9 })).toMatchObject([
+      { id, number: 'INV-0001', total: 22000, paid: 12000, status: 'partially_paid' },
+    ]);
+  }
+});
+
+test('a late conversion on a stale phone does not undo edits to the invoice', async () => {
+  const { estimate, stores, syncBoth } = await twoDevices();
+  await signOff(stores[0], estimate);
+  await syncBoth();
+
+  const { id } = await convertEstimate(stores[0], estimate.id);
+  await saveDocument(stores[0], { id, notes: 'Decking replaced too' });
+  await syncOnce(stores[0]);
+  await convertEstimate(stores[1], estimate.id);
+  await syncBoth();
+
+  for (const store of stores) {
+    expect((await readDocument(store, id)).notes).toBe('Decking replaced too');
+  }
+});
+
+test('what the client signed on one device stands over an edit made on another', async () => {
+  const { estimate, stores, syncBoth } = await twoDevices();
+  await signOff(stores[0], estimate);
+  await saveDocument(stores[1], { id: estimate.id, taxRate: '20' });
+  await syncBoth();
+
+  const invoice = await convertEstimate(stores[1], estimate.id);
+  expect((await readDocument(stores[1], invoice.id)).settlement.total).toBe(22000);
+});
