@@ -94,7 +94,7 @@ export const team = {
   crew: {
     title: 'Crew',
     count: 'Crew · %{count}',
-    label: { zero: 'Crew: no one assigned', other: 'Crew: %{count} assigned' },
+    label: 'Crew: %{count} assigned',
     invited: 'Invited',
     empty: 'No field workers yet. Admins see every project.',
   },
