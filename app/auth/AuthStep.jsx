@@ -3,6 +3,7 @@ import { Button, Card, CentredScreen, Form, Notice, Stack, TextField } from '../
 import { Refusal } from '../../lib/errors';
 import { t } from '../../src/i18n';
 import { useRuledForm, useSubmit } from '../../src/shared/forms/useRuledForm';
+import InvitationNotice from '../team/InvitationNotice';
 
 /** One step of signing in: its `fields`, one action, and `links`, which are handed what was typed. */
 export default function AuthStep({ title, message, schema, fields, action, onSubmit, links }) {
@@ -22,6 +23,7 @@ export default function AuthStep({ title, message, schema, fields, action, onSub
   });
   return (
     <CentredScreen title={title} message={message}>
+      <InvitationNotice />
       <Form form={form} onSubmit={submit.run}>
         {fields.map(({ initial, ...field }) => (
           <Card key={field.name}>

@@ -8,7 +8,12 @@ import Text from './Text';
 export default function TabStrip({ options, value, onChange }) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.spread}
+    >
       <View role="tablist" style={styles.tabs}>
         {options.map(({ value: tab, label, locked }) => (
           <Tap
@@ -31,10 +36,14 @@ export default function TabStrip({ options, value, onChange }) {
 
 const useStyles = themed(({ colors, size, space }) => ({
   strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
-  tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
+  spread: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.sm },
   tab: {
     minHeight: size.row,
-    paddingHorizontal: space.md,
+    flexGrow: 1,
+    maxWidth: 170,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

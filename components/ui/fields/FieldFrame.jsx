@@ -6,7 +6,7 @@ import Text from '../Text';
 export default function FieldFrame({ label, required, hint, error, focused, style, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.field, focused && styles.focused, style]}>
+    <View style={[styles.field, focused && (error ? styles.faulty : styles.focused), style]}>
       <Text
         variant="small"
         weight="medium"
@@ -39,6 +39,7 @@ const useStyles = themed(({ colors, space }) => ({
     borderColor: 'transparent',
   },
   focused: { borderColor: colors.link },
+  faulty: { borderColor: colors.danger },
   label: { marginBottom: -6 },
   under: { paddingBottom: 10 },
 }));

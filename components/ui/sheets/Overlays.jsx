@@ -21,7 +21,7 @@ export default function Overlays({ onLeave }) {
   if (hosts[hosts.length - 1] !== id) return null;
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      {toast && <Toast toast={toast} atTop={hosts.length > 1 || Boolean(question ?? upgrade)} />}
       {question ? (
         <QuestionSheet {...question} />
       ) : (

@@ -8,9 +8,9 @@ import Text from '../Text';
 
 const SHOWN_MS = 3000;
 
-export default function Toast({ toast }) {
+export default function Toast({ toast, atTop }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -19,7 +19,7 @@ export default function Toast({ toast }) {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.toast, { bottom: bottom + 96 }]}>
+    <View role="status" style={[styles.toast, atTop ? { top: top + 4 } : { bottom: bottom + 96 }]}>
       <Icon name="check-circle" size={18} color="page" />
       <Text variant="small" weight="semibold" color="page" style={styles.message}>
         {toast.message}

@@ -10,6 +10,8 @@ const moveStock = (row, sign) => `
     where ${row}.reason in ('use', 'transfer')
     on conflict do update set millionths = millionths + excluded.millionths;`;
 
+const DROP_EMPTY = 'delete from {stock_levels} where itemId = old.itemId and millionths = 0;';
+
 const countExpense = (row, sign) => `
   insert into {expense_totals} select scope, substr(${row}.spentOn, 1, 7), ${row}.category, ${sign} * ${row}.amount
     from (select '' as scope union all select ${row}.projectId)
@@ -28,7 +30,7 @@ export const officeSumTables = {
       ) without rowid`,
       'create index if not exists {stock_levels_place} on {stock_levels} (place)',
       trigger('stock_levels', 'insert', 'stock_moves', moveStock('new', 1)),
-      trigger('stock_levels', 'delete', 'stock_moves', moveStock('old', -1)),
+      trigger('stock_levels', 'delete', 'stock_moves', moveStock('old', -1) + DROP_EMPTY),
     ],
   },
 
