@@ -1,6 +1,8 @@
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import canvasKit from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
+import { t } from '../src/i18n';
+import { Refusal } from './errors';
 import { once } from './once';
 import { connectTo } from './webWorker';
 
@@ -19,7 +21,9 @@ export const prepareSkia = once(async () => {
     startWorker(),
     fetchAsset(canvasKit),
     fetchAsset(Inter_700Bold),
-  ]);
+  ]).catch((cause) => {
+    throw new Refusal(t('capture.failure.toolsMissing'), { cause });
+  });
   const wasmUrl = URL.createObjectURL(new Blob([wasm], { type: 'application/wasm' }));
   return (job) => call({ wasmUrl, fontBytes: new Uint8Array(font), job });
 });

@@ -1,0 +1,36 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { createVideoPlayer } from 'expo-video';
+import { PHOTO_QUALITY, frameTimeOf } from './cameraSettings';
+
+const load = (player, uri) =>
+  new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') reject(new Error(error?.message));
+    });
+    player.replaceAsync(uri).catch(reject);
+  });
+
+/** An early frame of a clip, upright: `{ bytes, width, height, durationMs }`, the bytes a JPEG. */
+export async function readFrame(uri) {
+  const held = [];
+  const hold = (object) => {
+    held.push(object);
+    return object;
+  };
+  try {
+    const player = hold(createVideoPlayer(null));
+    await load(player, uri);
+    const [frame] = await player.generateThumbnailsAsync([frameTimeOf(player.duration)]);
+    const image = hold(await hold(ImageManipulator.manipulate(hold(frame))).renderAsync());
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+    const file = new File(saved.uri);
+    const bytes = await file.bytes();
+    file.delete();
+    const durationMs = Math.round(player.duration * 1000);
+    return { bytes, width: saved.width, height: saved.height, durationMs };
+  } finally {
+    for (const object of held) object?.release();
+  }
+}
