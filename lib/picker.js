@@ -21,7 +21,9 @@ const SOURCES = {
     getDocumentAsync({ type: ['image/jpeg', 'image/png', 'image/webp'], multiple }),
   async camera() {
     const { granted } = await requestCameraPermissionsAsync();
-    if (!granted) throw new Refusal(t('capture.camera.denied.message'), { code: 'cameraDenied' });
+    if (!granted) {
+      throw new Refusal(`${t('capture.camera.denied.message')} ${t('capture.allow.phone')}`);
+    }
     return launchCameraAsync({ mediaTypes: 'images', quality: 0.9 });
   },
 };

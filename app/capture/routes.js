@@ -1,1 +1,5 @@
-export const routes = [];
+import CaptureScreen from './CaptureScreen';
+
+export const routes = [
+  { name: 'Capture', path: 'capture', component: CaptureScreen, tab: true, icon: 'camera' },
+];

@@ -1,0 +1,70 @@
+import { useRef, useState } from 'react';
+import { haptics } from '../../lib/haptics';
+import { pickImages } from '../../lib/picker';
+import { useDarkroom } from '../../providers/DarkroomProvider';
+import { importPhotos, listShots, saveExposure } from '../../src/features/capture/api';
+import { useShots } from '../../src/features/capture/queries';
+import { t } from '../../src/i18n';
+import { planRefusal } from '../../src/shared/access/access';
+import { useReadOnly } from '../../src/shared/access/useReadOnly';
+import { ask, showFailure } from '../../src/shared/feedback/feedback';
+import { useAccess, useStore } from '../../src/shared/query/storeContext';
+
+/** One visit to the camera: the shots so far, and the ways to add to them. */
+export function useShooting({ projectId, camera, locator }) {
+  const store = useStore();
+  const access = useAccess();
+  const darkroom = useDarkroom();
+  const readOnly = useReadOnly({ projectId });
+  const [ids, setIds] = useState([]);
+  // The same shots, including those still being saved.
+  const saves = useRef([]);
+  const { data: shots = [] } = useShots(ids);
+
+  function track(saving) {
+    const save = Promise.resolve(saving).then(
+      (id) => {
+        setIds((now) => [...now, id]);
+        return id;
+      },
+      (error) => {
+        camera.stop();
+        haptics.refusal();
+        showFailure(error);
+      },
+    );
+    saves.current.push(save);
+  }
+
+  /** The shutter is free again as soon as the camera is; saving goes on behind it. */
+  async function shoot() {
+    if (readOnly) throw readOnly;
+    if (camera.type === 'video' && !access.has('video')) throw planRefusal('video');
+    const exposure = camera.expose();
+    haptics.tap();
+    track(saveExposure(store, darkroom, { projectId, exposure, locator: locator.forShot() }));
+    if (exposure.type === 'photo') await Promise.allSettled([exposure.taken]);
+  }
+
+  async function importFromLibrary() {
+    if (readOnly) throw readOnly;
+    const picked = await pickImages({ multiple: true });
+    const reasons = await importPhotos(store, darkroom, { projectId, picked, onSaved: track });
+    if (!reasons.length) return;
+    ask({
+      title: t('capture.import.leftOut', { count: reasons.length }),
+      message: reasons.join('\n\n'),
+      action: t('common.ok'),
+      cancel: null,
+    });
+  }
+
+  /** Ends the visit, and resolves to the ids of its shots in the order taken. */
+  async function finish() {
+    const saved = await listShots(store, await Promise.all(saves.current.splice(0)));
+    setIds([]);
+    return saved.map(({ id }) => id).reverse();
+  }
+
+  return { shots, shoot, importFromLibrary, finish };
+}

@@ -1,0 +1,2 @@
+// A page cannot link to the browser's site settings.
+export const openAppSettings = null;
