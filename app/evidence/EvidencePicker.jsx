@@ -61,6 +61,7 @@ export default function EvidencePicker({ projectId, value, onDone, onClose }) {
                 row={row}
                 columns={COLUMNS}
                 chosen={chosen}
+                filter={filter}
                 withProject={!projectId}
                 onToggle={(tapped) => setChosen((now) => toggled(now, tapped))}
               />

@@ -1,18 +1,21 @@
 import { View } from 'react-native';
 import { Button, Icon, Stack, Tap, Text } from '../../components/ui';
+import { listEvidenceIds } from '../../src/features/evidence/api';
 import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { useStore } from '../../src/shared/query/storeContext';
 import { themed } from '../../theme';
+import SyncBadge from '../uploads/SyncBadge';
 import { spokenName } from './labels';
 import { ON_BLACK } from './onBlack';
 import Thumbnail from './Thumbnail';
 
-function Heading({ evidence, chosen, onToggle, withProject }) {
+function Heading({ evidence, chosen, filter, onToggle, withProject }) {
+  const store = useStore();
   const styles = useStyles();
   const format = useFormat();
-  const [{ day, projectName }] = evidence;
-  const date = day === useStore().today() ? t('evidence.today') : format.day(day);
+  const [{ day, projectId, projectName }] = evidence;
+  const date = day === store.today() ? t('evidence.today') : format.day(day);
   const title = withProject ? `${date} · ${projectName}` : date;
   const ids = evidence.map(({ id }) => id);
   const action = t(ids.every((id) => chosen?.includes(id)) ? 'common.clear' : 'evidence.selectAll');
@@ -26,7 +29,8 @@ function Heading({ evidence, chosen, onToggle, withProject }) {
           variant="link"
           title={action}
           label={`${action}: ${title}`}
-          onPress={() => onToggle(ids)}
+          // The day may go on past the pages that are loaded.
+          onPress={async () => onToggle(await listEvidenceIds(store, { projectId, filter, day }))}
           style={styles.flush}
         />
       )}
@@ -47,6 +51,7 @@ function Tile({ evidence, chosen, onOpen, onToggle }) {
       onLongPress={toggle}
     >
       <Thumbnail evidence={evidence}>
+        <SyncBadge ownerId={evidence.id} style={styles.badge} />
         {checked && <View style={styles.ring} />}
         {chosen && (
           <View style={[styles.tick, checked && styles.ticked]}>
@@ -78,6 +83,7 @@ const useStyles = themed(({ colors, radius, size, space }) => ({
   flush: { paddingRight: space.xs },
   tiles: { paddingBottom: space.xs },
   cell: { flex: 1 },
+  badge: { position: 'absolute', top: 6, right: 6 },
   ring: {
     position: 'absolute',
     inset: 0,

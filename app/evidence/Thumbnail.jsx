@@ -12,8 +12,10 @@ import { ON_BLACK } from './onBlack';
 export default function Thumbnail({ evidence, children }) {
   const styles = useStyles();
   const { id, type, stage, annotations, width, height, thumbId, durationMs } = evidence;
-  const { uri, error } = useFileUri(thumbId);
   const video = type === 'video';
+  const { uri, error } = useFileUri(
+    thumbId ?? (!video && evidence.originalIsHere ? evidence.originalId : null),
+  );
   return (
     <View style={styles.square}>
       {uri ? (

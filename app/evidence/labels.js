@@ -18,6 +18,9 @@ export function clipTime(seconds) {
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }
 
+export const captionOf = ({ stage, note }) =>
+  [stage && t(`evidence.stage.${stage}`), note].filter(Boolean).join(' · ');
+
 /** What a screen reader says for a picture, such as "Photo, 2:05 PM, Before, 2 marks, Split ridge cap". */
 export const spokenName = ({ type, capturedAt, stage, annotations, note }, format) =>
   [
