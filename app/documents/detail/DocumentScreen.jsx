@@ -18,6 +18,7 @@ import { useWide } from '../../../theme';
 import RefreshLookNotice from '../../branding/RefreshLookNotice';
 import EvidenceStrip from '../../evidence/EvidenceStrip';
 import PaymentsBlock from '../../payments/PaymentsBlock';
+import PortalActions from '../../portal/PortalActions';
 import PricedLines from '../PricedLines';
 import ShareButton from '../ShareButton';
 import Details from './Details';
@@ -58,6 +59,7 @@ function Parts({ document }) {
       </Stack>
       <Stack gap="xl" style={wide && styles.minor}>
         <Later document={document} />
+        <PortalActions document={document} />
         <Details document={document} />
         <Endings document={document} />
       </Stack>
