@@ -52,6 +52,7 @@ export const common = {
     tooLong: 'Use at most %{max} characters; this has %{length}.',
     email: 'Enter an e-mail address, such as name@company.com.',
     day: 'Choose a date.',
+    percent: 'Enter a percentage, such as 8.25.',
     positive: 'Enter a number above zero.',
     notNegative: 'This cannot be negative.',
     atMost: 'This goes up to %{max}.',

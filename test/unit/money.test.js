@@ -22,6 +22,8 @@ describe.each(LOCALES)('amounts typed in %s', (locale) => {
     ['12.', 1200],
     ['-$5', -500],
     ['(5.00)', -500],
+    ['$(5.00)', -500],
+    ['١٢٫٥', 1250],
     ['1,234,567', 123456700],
     ['１２.５', 1250],
   ])('%s', (text, cents) => expect(parseAmount(text, locale)).toEqual({ cents }));
@@ -39,6 +41,8 @@ describe.each(LOCALES)('amounts typed in %s', (locale) => {
     '1000000000',
     '5k',
     '--5',
+    '-10%',
+    '1 1/2',
   ])('%p is refused', (text) =>
     expect(parseAmount(text, locale)).toEqual({ error: expect.any(String) }),
   );

@@ -31,7 +31,7 @@ function inRange({ value, error }, { sign = 'notNegative', max }) {
   if ((sign === 'positive' && size <= 0) || (sign === 'notNegative' && size < 0)) {
     return { error: t(`common.field.${sign}`) };
   }
-  return size > max
+  return Math.abs(size) > max
     ? { error: t('common.field.atMost', { max: max.toLocaleString('en') }) }
     : { value };
 }
@@ -46,6 +46,13 @@ const decimal = ({
 } = {}) =>
   typed((input) => inRange(parseDecimal(input, locale, decimals), { ...options, max }), options);
 
+// A rate is never in the thousands, so either mark is its decimal one.
+function readPercent(input) {
+  const bare = input.replace(/\s*[%％]$/, '').replace(',', '.');
+  if (/[$€£¥₹a-z]/i.test(bare)) return { error: t('common.field.percent') };
+  return inRange(parseDecimal(bare, 'en', LIMITS.rateDecimals), { max: 100 });
+}
+
 export const rules = {
   typed,
   text,
@@ -58,13 +65,7 @@ export const rules = {
   /** To a decimal string. */
   decimal,
 
-  // A rate is never in the thousands, so either mark is its decimal one.
-  percent: (options) =>
-    typed(
-      (input) =>
-        inRange(parseDecimal(input.replace(',', '.'), 'en', LIMITS.rateDecimals), { max: 100 }),
-      options,
-    ),
+  percent: (options) => typed(readPercent, options),
 
   integer: (options) =>
     decimal({ decimals: 0, ...options }).transform((value) => value && Number(value)),

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 const CURRENCY = String.raw`(?:[A-Z]{0,2}[$€£¥₹₽₴₺₪₱₦฿]|usd|cad|aud|nzd|eur|gbp|chf|mxn|sek|dkk|nok|pln|zar|inr|kr\.?|zł|kč)`;
-const AT_EDGES = new RegExp(String.raw`^([-+]?)\s*${CURRENCY}\s*|\s*(?:${CURRENCY}|%)$`, 'gi');
+const AT_EDGES = new RegExp(String.raw`^([-+]?)\s*${CURRENCY}\s*|\s*${CURRENCY}$`, 'gi');
 const THOUSANDS = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
 const UNREADABLE = { error: 'Check the commas and points: this does not read as one number.' };
 
@@ -28,18 +28,23 @@ function decimalMarkIn(digits, locale, maxDecimals) {
 }
 
 /**
- * Reads a number as people type it, with any grouping, currency sign or percent sign.
+ * Reads a number as people type it, with any grouping or currency sign.
  * Returns `{ value }`, a plain decimal string, or `{ error }`, a sentence that names the cause.
  */
 export function parseDecimal(text, locale, maxDecimals) {
   const typed = String(text ?? '')
     .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/\u066b/g, '.')
     .replace(/[\u2212\u2013]/g, '-')
     .trim();
   if (!typed) return { error: 'Enter a number.' };
 
-  const bare = typed.replace(/^\((.*)\)$/, '-$1').replace(AT_EDGES, '$1');
+  if (typed.includes('%')) return { error: 'Enter an amount, not a percentage.' };
+  if (/\d\/\d|[¼½¾]/.test(typed)) return { error: 'Write a fraction as a decimal, such as 1.5.' };
+
+  const bare = typed.replace(/^(\D*)\((.*)\)$/, '-$1$2').replace(AT_EDGES, '$1');
   const [, sign, digits] = bare.match(/^([-+]?)\s*([\d.,'’\s]+)$/) ?? [];
   if (!/\d/.test(digits ?? '')) return { error: 'Use digits only, such as 1250.50.' };
 
