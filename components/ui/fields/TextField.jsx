@@ -1,7 +1,8 @@
 import { useContext, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { t } from '../../../src/i18n';
+import { themed } from '../../../theme';
 import IconButton from '../IconButton';
 import Input from '../Input';
 import Stack from '../Stack';
@@ -37,6 +38,7 @@ export default function TextField({
   hint,
   kind = 'text',
   suffix,
+  large,
   style,
   ...input
 }) {
@@ -44,6 +46,7 @@ export default function TextField({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ name });
+  const styles = useStyles();
   const submit = useContext(SubmitContext);
   const [focused, setFocused] = useState(false);
   const [hidden, setHidden] = useState(kind === 'password');
@@ -60,7 +63,7 @@ export default function TextField({
           onBlur={() => setFocused(false)}
           onSubmitEditing={Platform.OS === 'web' && kind !== 'long' ? submit : undefined}
           secureTextEntry={hidden}
-          style={[styles.input, kind === 'long' && styles.long]}
+          style={[styles.input, kind === 'long' && styles.long, large && styles.large]}
           {...KINDS[kind]}
           {...input}
         />
@@ -79,7 +82,8 @@ export default function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ font }) => ({
+  large: { minHeight: 56, fontFamily: font.bold, fontSize: 28, fontVariant: ['tabular-nums'] },
   input: { flex: 1 },
   long: { minHeight: 84, paddingVertical: 11 },
-});
+}));

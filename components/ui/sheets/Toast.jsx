@@ -1,12 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOverlays } from '../../../src/shared/feedback/feedback';
 import { themed } from '../../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
-
-const SHOWN_MS = 3000;
 
 export default function Toast({ toast, atTop }) {
   const styles = useStyles();
@@ -14,8 +11,6 @@ export default function Toast({ toast, atTop }) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => useOverlays.setState({ toast: null }), SHOWN_MS);
-    return () => clearTimeout(timer);
   }, [toast]);
 
   return (

@@ -12,7 +12,14 @@ export const useOverlays = create(() => ({
   hosts: [],
 }));
 
-export const toast = (message) => useOverlays.setState({ toast: { message } });
+const TOAST_MS = 3000;
+let toastTimer;
+
+export function toast(message) {
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
+  useOverlays.setState({ toast: { message } });
+}
 
 /** Asks `{ title, message, action, cancel, destructive }` and resolves to whether the user agreed. */
 export function ask(question) {
