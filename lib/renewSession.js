@@ -1,10 +1,8 @@
 import { createClient } from '@supabase/supabase-js';
 import Constants from 'expo-constants';
 import { secrets } from './secrets';
-import { supabase } from './supabase';
+import { SESSION_KEY, supabase } from './supabase';
 import { timedFetch } from './timedFetch';
-
-const SESSION_KEY = 'ridgebook.session';
 
 async function renew() {
   const { url, key } = Constants.expoConfig.extra.supabase;

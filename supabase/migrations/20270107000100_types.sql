@@ -27,6 +27,8 @@ create table private.synced_row (
   -- The device that wrote this version, and the version's place among that device's changes.
   device_id uuid,
   device_sequence bigint,
+  -- When each device last made an edit that this version still carries.
+  device_edits jsonb,
   created_at private.instant not null default now(),
   created_by uuid,
   edited_at private.instant not null default now(),

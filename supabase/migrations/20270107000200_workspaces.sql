@@ -18,6 +18,7 @@ create table public.workspaces (
   revision bigint not null default 0,
   device_id uuid,
   device_sequence bigint,
+  device_edits jsonb,
   created_at private.instant not null default now(),
   created_by uuid,
   edited_at private.instant not null default now(),

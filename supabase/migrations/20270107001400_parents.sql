@@ -16,6 +16,9 @@ begin
     when 'documents' then
       update public.documents set deleted_at = null
       where id = parent_id and workspace_id = new.workspace_id and deleted_at is not null;
+    when 'inventory_items' then
+      update public.inventory_items set deleted_at = null
+      where id = parent_id and workspace_id = new.workspace_id and deleted_at is not null;
   end case;
   return null;
 end $$;
@@ -35,6 +38,7 @@ begin
       ('payments', 'client_id', 'clients'),
       ('payments', 'document_id', 'documents'),
       ('expenses', 'project_id', 'projects'),
+      ('stock_moves', 'item_id', 'inventory_items'),
       ('stock_moves', 'from_project_id', 'projects'),
       ('stock_moves', 'to_project_id', 'projects')
     ) links (child, pointer, parent)
@@ -76,6 +80,10 @@ begin
       then
         new.deleted_at := null;
       end if;
+    when 'inventory_items' then
+      if exists (select from private.stock_levels where item_id = new.id and quantity > 0) then
+        new.deleted_at := null;
+      end if;
   end case;
   return new;
 end $$;
@@ -85,4 +93,6 @@ create trigger keep_parent before update of deleted_at on public.projects
 create trigger keep_parent before update of deleted_at on public.clients
   for each row when (new.deleted_at is not null) execute function private.keep_parent();
 create trigger keep_parent before update of deleted_at on public.documents
+  for each row when (new.deleted_at is not null) execute function private.keep_parent();
+create trigger keep_parent before update of deleted_at on public.inventory_items
   for each row when (new.deleted_at is not null) execute function private.keep_parent();

@@ -17,13 +17,35 @@ returns void language sql set search_path = '' as $$
   on conflict do nothing
 $$;
 
+-- Tells the devices whose edits the writer had not seen, and returns the row's new `device_edits`.
+create function private.supersede_edits(
+  p_writer private.writer, p_table text, p_before jsonb, p_base timestamptz
+) returns jsonb language plpgsql set search_path = '' as $$
+declare
+  last_device text := p_before ->> 'device_id';
+  edits jsonb := coalesce(nullif(p_before -> 'device_edits', 'null'), '{}');
+  device text;
+  edited timestamptz;
+begin
+  edits := (edits || jsonb_build_object(last_device, p_before -> 'edited_at')) - p_writer.device_id::text;
+  if p_base = (p_before ->> 'edited_at')::timestamptz then return edits; end if;
+
+  for device, edited in select key, value from jsonb_each_text(edits) loop
+    continue when device <> last_device and edited <= p_base;
+    perform private.report_lost_edit(
+      p_writer.workspace_id, device::uuid, p_table, (p_before ->> 'id')::uuid);
+    edits := edits - device;
+  end loop;
+  return edits;
+end $$;
+
 -- A change is `{ id, sequence, table, row, base, activity }`. `sequence` counts up on its device, and
 -- `base` is the edit time of the version that it was made on, or null for a new row.
 create function private.apply_change(p_writer private.writer, p_change jsonb, p_imported boolean)
 returns void language plpgsql set search_path = '' as $$
 declare
   target private.synced_tables;
-  sent jsonb := p_change -> 'row';
+  sent jsonb := (p_change -> 'row') - 'device_edits';
   row_id uuid := sent ->> 'id';
   base timestamptz := p_change ->> 'base';
   claimed timestamptz := sent ->> 'edited_at';
@@ -79,9 +101,10 @@ begin
     perform private.update_row(target.name, row_id,
       stamps || jsonb_build_object('done', sent -> 'done', 'done_at', sent -> 'done_at'));
   else
-    perform private.update_row(target.name, row_id, sent || stamps);
-    if last_device <> p_writer.device_id and base is distinct from last_edit then
-      perform private.report_lost_edit(p_writer.workspace_id, last_device, target.name, row_id);
+    if last_device <> p_writer.device_id then
+      stamps := stamps || jsonb_build_object(
+        'device_edits', private.supersede_edits(p_writer, target.name, before, base));
     end if;
+    perform private.update_row(target.name, row_id, sent || stamps);
   end if;
 end $$;

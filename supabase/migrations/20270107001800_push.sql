@@ -27,18 +27,26 @@ create function private.refusal_of(
   end
 $$;
 
--- Logs each change under its own id, in the device's wording but the server's name for the actor.
+-- Logs each change under its own id, with the caller as its actor. The device words the entry, and
+-- may leave out only those of lesser rows, such as a file or a further stroke on a photo.
 create function private.log_changes(p_writer private.writer, p_saves jsonb[]) returns void
 language sql set search_path = '' as $$
   insert into public.activity_entries
-    (id, workspace_id, created_at, edited_at, created_by, action, entity_type, entity_id, label, amount)
-  select change.id, p_writer.workspace_id, at, at, p_writer.member_id, left(activity ->> 'action', 40),
-    "table", ("row" ->> 'id')::uuid, left(activity ->> 'label', 200),
+    (id, workspace_id, created_at, edited_at, created_by, entity_type, entity_id, action, label, amount)
+  select change.id, p_writer.workspace_id, at, at, p_writer.member_id, "table", ("row" ->> 'id')::uuid,
+    coalesce(left(activity ->> 'action', 40), case
+      when "row" ->> 'deleted_at' is not null then 'deleted'
+      when base is null then 'created' else 'edited' end),
+    left(activity ->> 'label', 200),
     jsonb_path_query_first(activity, '$.amount ? (@.abs() <= 99999999999)')::bigint
   from unnest(p_saves) save,
-    jsonb_to_recordset(save -> 'changes') change (id uuid, "table" text, "row" jsonb, activity jsonb),
+    jsonb_to_recordset(save -> 'changes')
+      change (id uuid, "table" text, "row" jsonb, base text, activity jsonb),
     least(("row" ->> 'edited_at')::timestamptz, clock_timestamp()) at
-  where activity is not null
+  where activity is not null or "row" ->> 'deleted_at' is not null or case "table"
+    when 'evidence' then base is null
+    when 'payments' then "row" -> 'id' = "row" -> 'group_id'
+    else "table" not in ('files', 'inventory_prices', 'business_settings') end
   on conflict do nothing
 $$;
 

@@ -45,7 +45,7 @@ begin
   into names, expressions
   from pg_catalog.pg_attribute join pg_catalog.pg_type t on t.oid = atttypid
   where attrelid = format('public.%I', p_table.name)::regclass and attnum > 0
-    and attname not in ('workspace_id', 'revision', 'device_id', 'device_sequence');
+    and attname not in ('workspace_id', 'revision', 'device_id', 'device_sequence', 'device_edits');
 
   execute format('select json_agg(json_build_array(%s)) from (select * %s %s) page', expressions,
     private.range_source(p_table, p_projects is not null), 'order by created_at desc limit ' || p_newest)

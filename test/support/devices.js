@@ -47,3 +47,11 @@ export async function pushRaw(supabase, workspaceId, table, row, { imported = fa
   });
   return error ?? data.refused[0] ?? null;
 }
+
+export async function syncInOrder(...devices) {
+  for (const { store } of devices) await syncOnce(store);
+}
+
+/** One column of a device's table, sorted. */
+export const columnOf = async (store, table, column) =>
+  (await store.all(`select ${column} from {${table}} order by 1`)).map((row) => row[column]);

@@ -1,5 +1,6 @@
 import { callRpc } from '../../shared/server/callServer';
 import { adoptPlan } from '../../shared/sync/place';
+import { inTurn } from '../../shared/sync/syncOnce';
 import { storeAdapter } from './storeAdapter';
 
 /**
@@ -9,14 +10,15 @@ import { storeAdapter } from './storeAdapter';
 export function billingFor(store, adapter = storeAdapter) {
   const lastKnown = async () => (await store.get('workspaces', store.workspaceId)).plan;
 
-  async function getPlan() {
-    if (store.membership.userId === null) return lastKnown();
+  async function fetchPlan() {
     const { plan } = await callRpc(store.supabase, 'workspace_plan', {
       p_workspace_id: store.workspaceId,
     });
     await store.transaction((tx) => adoptPlan(tx, plan));
     return plan;
   }
+
+  const getPlan = () => (store.membership.userId === null ? lastKnown() : inTurn(store, fetchPlan));
 
   return {
     getPlan,

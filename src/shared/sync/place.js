@@ -9,7 +9,7 @@ import { planHas } from '#invoicing/plans.js';
 import { readAccess } from '../access/access';
 import { tables } from '../db/tables';
 import { sameValue } from '../db/validate';
-import { purge, removeFiles } from './purge';
+import { finishPurge, purge } from './purge';
 import { releaseAll } from './refusals';
 import { syncValues } from './syncValues';
 
@@ -67,9 +67,9 @@ export async function adoptStanding(store, standing) {
       tx.memberId,
     ]);
     await releaseAll(tx);
-    return place.projects && !sameView(place, before) ? purge(tx, place.projects) : [];
+    return place.projects && !sameView(place, before) && purge(tx, place.projects);
   });
-  await removeFiles(store, paths);
+  if (paths) await finishPurge(store, paths);
   return place;
 }
 
@@ -82,5 +82,5 @@ export async function adoptRemoval(store) {
     ]);
     return purge(tx, null);
   });
-  await removeFiles(store, paths);
+  await finishPurge(store, paths);
 }

@@ -3,7 +3,7 @@ import { callRpc } from '../server/callServer';
 import { correctClock } from './clock';
 import { noteContested } from './notices';
 import { adoptStanding, readPlace, sameView, savePlace } from './place';
-import { purgeEvidence, removeFiles } from './purge';
+import { finishPurge, purgeEvidence } from './purge';
 import { storePage } from './storePage';
 
 export const FULL_PACE = { pageRows: 2000, lanes: 4 };
@@ -30,12 +30,11 @@ function pageReader(ask, after, pages, lanes) {
   };
 }
 
-async function advance(tx, { until, lost, departed }) {
+async function advance(tx, { until, lost }) {
   const { mark, told } = await readPlace(tx);
-  if (until <= mark) return [];
+  if (until <= mark) return;
   for (const edit of lost) if (edit.revision > told) await noteContested(tx, edit);
   await savePlace(tx, { mark: until, told: Math.max(told, until) });
-  return purgeEvidence(tx, departed);
 }
 
 /**
@@ -54,11 +53,11 @@ async function walk(store, { deviceId, knownPlan, pace = FULL_PACE, onProgress }
   async function keep(reply) {
     const paths = await store.transaction(async (tx) => {
       if (first.pages.length) deferCaches(tx);
-      const dropped = projects ? [] : await advance(tx, reply);
+      if (!projects) await advance(tx, reply);
       await storePage(tx, reply.tables);
-      return dropped;
+      return reply.departed.length > 0 && purgeEvidence(tx, reply.departed);
     });
-    await removeFiles(store, paths);
+    if (paths) await finishPurge(store, paths);
   }
 
   const before = await readPlace(store);

@@ -20,8 +20,10 @@ export async function deleteFileRows(tx, condition, params) {
   return stored.map((file) => file.localPath);
 }
 
-export async function removeFiles(store, paths) {
+/** For after the commit. Deleted rows stay readable in the database's log until a checkpoint. */
+export async function finishPurge(store, paths) {
   for (const path of paths) await store.files.remove(path);
+  await store.all('pragma wal_checkpoint(truncate)');
 }
 
 async function drop(tx, name, condition, params = []) {
@@ -65,19 +67,19 @@ function hiddenRows(table, memberId, projects) {
 
 /**
  * Leaves what a field worker on `projects` may see or, with null, what a removed member keeps.
- * Resolves to the paths for `removeFiles`.
+ * Resolves to the paths for `finishPurge`.
  */
 export async function purge(tx, projects) {
   for (const table of Object.values(tables)) {
     if (table.name === 'workspaces' || table.audience === 'owner') continue;
     await drop(tx, table.name, ...hiddenRows(table, tx.memberId, projects));
   }
+  await tx.run('delete from {document_drafts}');
   return dropOrphanFiles(tx);
 }
 
 /** Drops evidence that has moved out of this worker's projects. Resolves like `purge`. */
 export async function purgeEvidence(tx, ids) {
-  if (!ids.length) return [];
   await drop(tx, 'evidence', `id ${AMONG}`, [JSON.stringify(ids)]);
   return dropOrphanFiles(tx);
 }

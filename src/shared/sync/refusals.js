@@ -7,7 +7,7 @@ import { putRows } from '../db/rows';
 import { tables } from '../db/tables';
 import { noteUndone } from './notices';
 import { lastSendable } from './outbox';
-import { deleteFileRows, removeFiles } from './purge';
+import { deleteFileRows, finishPurge } from './purge';
 
 const RELEASE = 'update {outbox} set lastError = null, waitsFor = null where lastError is not null';
 
@@ -91,7 +91,7 @@ export async function discardSave(store, groupId) {
     }
     return undo(tx, entries);
   });
-  await removeFiles(store, paths);
+  await finishPurge(store, paths);
 }
 
 /** Puts evidence that the server has never accepted into another project, and lets it go again. */

@@ -1,6 +1,7 @@
 // Decides when rows and files move. Each has its own backoff, so an upload never holds up a row.
 import { Refusal } from '../../../lib/errors';
 import { readAccess } from '../access/access';
+import { fetchLetterhead } from '../media/downloads';
 import { uploadPending } from '../media/uploadPending';
 import { lastSendable } from './outbox';
 import { readPlace } from './place';
@@ -27,7 +28,9 @@ export function startScheduler(store, { report, renewSession }) {
 
   const files = repeater(async () => {
     const options = { signal, isMetered: () => network.metered };
-    await whileSignedIn(store, renewSession, () => uploadPending(store, options));
+    await whileSignedIn(store, renewSession, () =>
+      fetchLetterhead(store).finally(() => uploadPending(store, options)),
+    );
   }, signal);
 
   const rows = repeater(async () => {

@@ -16,6 +16,13 @@ const lastRuns = new WeakMap();
 
 export const hasServer = (store) => Boolean(store.supabase) && store.membership.userId !== null;
 
+/** Runs `work` once this store's earlier turns have ended, so that no older reply lands after it. */
+export function inTurn({ membership }, work) {
+  const running = Promise.allSettled([lastRuns.get(membership)]).then(work);
+  lastRuns.set(membership, running);
+  return running;
+}
+
 /** Closes a complete pull. Resolves to whether more is waiting to go up. */
 async function finishRound(tx, { unnumbered }) {
   await settleContested(tx);
@@ -62,12 +69,9 @@ async function run(store, { renewSession, ...options }) {
 
 /**
  * Pushes, has documents numbered, and pulls. Rejects with a refusal if the server could not be
- * reached; a refused save is no failure. Calls on one store run one after another.
+ * reached; a refused save is no failure.
  * Options: `pace`, `onProgress(fraction)` and `renewSession()`.
  */
 export async function syncOnce(store, options = {}) {
-  if (!hasServer(store)) return;
-  const running = Promise.allSettled([lastRuns.get(store.clock)]).then(() => run(store, options));
-  lastRuns.set(store.clock, running);
-  await running;
+  if (hasServer(store)) await inTurn(store, () => run(store, options));
 }

@@ -1,0 +1,151 @@
+import { moveEvidence } from '../../src/features/evidence/api';
+import { recordPayment } from '../../src/features/payments/api';
+import { saveProject } from '../../src/features/projects/api';
+import { listRefused, readRefusedSave } from '../../src/features/sync/api';
+import { saveTask, setTaskDone } from '../../src/features/tasks/api';
+import { removeMember, setRole } from '../../src/features/team/api';
+import { setAssignments } from '../../src/features/team/assignments';
+import { mediaFolder } from '../../src/shared/db/memberships';
+import { uploadPending } from '../../src/shared/media/uploadPending';
+import { unsentCount } from '../../src/shared/sync/outbox';
+import { discardSave, moveUnsentEvidence } from '../../src/shared/sync/refusals';
+import { syncOnce } from '../../src/shared/sync/syncOnce';
+import { newOwner } from '../support/accounts';
+import { columnOf, syncInOrder } from '../support/devices';
+import { addInvoice } from '../support/documents';
+import { addTinyPhoto } from '../support/simulation/actions';
+import { newWorker } from '../support/team';
+
+/** An owner with two projects, and a worker on the first. */
+async function crew(options) {
+  const owner = await newOwner({ plan: 'premium' });
+  const elm = (await saveProject(owner.store, { name: 'Elm' })).id;
+  const oak = (await saveProject(owner.store, { name: 'Oak' })).id;
+  const worker = await newWorker(owner, { projectIds: [elm], ...options });
+  async function assign(projectId, assigned) {
+    await setAssignments(owner.store, [{ projectId, memberId: worker.store.memberId, assigned }]);
+    await syncOnce(owner.store);
+  }
+  return { owner, worker, elm, oak, assign };
+}
+
+const storedFiles = ({ store }) => store.files.list(mediaFolder(store.membership));
+
+test('a worker assigned to last week’s project gets all of its older evidence, also after a cut', async () => {
+  let cuts = 1;
+  const { owner, worker, oak, assign } = await crew({
+    fetch(url, request) {
+      const backfillPage = /p_projects.*p_until/.test(request.body);
+      return backfillPage && cuts-- > 0
+        ? Promise.reject(new TypeError('Cut'))
+        : fetch(url, request);
+    },
+  });
+  for (let count = 0; count < 4; count += 1) {
+    await addTinyPhoto(owner.store, oak);
+    await syncOnce(owner.store);
+  }
+  await syncOnce(worker.store);
+  expect(await columnOf(worker.store, 'evidence', 'id')).toEqual([]);
+
+  await assign(oak, true);
+  const options = { pace: { pageRows: 4, lanes: 2 } };
+  await expect(syncOnce(worker.store, options)).rejects.toMatchObject({ code: 'offline' });
+  await syncOnce(worker.store, options);
+  for (const table of ['projects', 'evidence', 'files']) {
+    expect(await columnOf(worker.store, table, 'id')).toEqual(
+      await columnOf(owner.store, table, 'id'),
+    );
+  }
+});
+
+test('an unassigned worker loses the project but not an unsent photo, which can be moved', async () => {
+  const { owner, worker, elm, oak, assign } = await crew();
+  const { store } = worker;
+  await addTinyPhoto(store, elm);
+  await syncOnce(store);
+  await uploadPending(store);
+  const unsent = await addTinyPhoto(store, elm);
+  await assign(elm, false);
+  await assign(oak, true);
+
+  await syncOnce(store);
+  expect(await columnOf(store, 'projects', 'name')).toEqual(['Oak']);
+  expect(await columnOf(store, 'evidence', 'id')).toEqual([unsent.id]);
+  expect(await storedFiles(worker)).toHaveLength(1);
+  const [{ groupId, reason }] = await listRefused(store);
+  expect(reason).toBe('You are not assigned to this project.');
+  await expect(discardSave(store, groupId)).rejects.toThrow('cannot be discarded');
+
+  await moveUnsentEvidence(store, (await readRefusedSave(store, groupId)).evidenceIds, oak);
+  await syncInOrder(worker, owner);
+  await uploadPending(store);
+  expect((await owner.store.get('evidence', unsent.id)).projectId).toBe(oak);
+  expect(await unsentCount(store)).toBe(0);
+});
+
+test('evidence moved out of a worker’s projects leaves their device, unless only they have the original', async () => {
+  const { owner, worker, elm, oak } = await crew();
+  const uploaded = await addTinyPhoto(worker.store, elm);
+  await syncOnce(worker.store);
+  await uploadPending(worker.store);
+  const waiting = await addTinyPhoto(worker.store, elm);
+  await syncInOrder(worker, owner);
+
+  await moveEvidence(owner.store, [uploaded.id, waiting.id], oak);
+  await syncInOrder(owner, worker);
+  expect(await columnOf(worker.store, 'evidence', 'id')).toEqual([waiting.id]);
+  expect(await storedFiles(worker)).toHaveLength(1);
+
+  await moveEvidence(owner.store, [uploaded.id], elm);
+  await syncInOrder(owner, worker);
+  expect(await columnOf(worker.store, 'files', 'ownerId')).toContain(uploaded.id);
+});
+
+test('a worker’s tick does not undo an admin’s edit of the task', async () => {
+  const { owner, worker, elm } = await crew();
+  const { id } = await saveTask(owner.store, { projectId: elm, title: 'Tarp' });
+  await syncInOrder(owner, worker);
+  await saveTask(owner.store, { id, title: 'Tarp the north side' });
+  await syncOnce(owner.store);
+  await setTaskDone(worker.store, id, true);
+  await syncInOrder(worker, owner);
+  expect(await owner.store.get('tasks', id)).toMatchObject({
+    title: 'Tarp the north side',
+    done: true,
+  });
+});
+
+test('a change of role purges or backfills the money, and an unsent payment outlasts it', async () => {
+  const { owner, worker: colleague } = await crew({ role: 'admin' });
+  const { store } = colleague;
+  const { id: documentId } = await addInvoice(owner.store);
+  await syncInOrder(owner, colleague);
+  await recordPayment(store, { documentId, amount: 10_000, method: 'cash' });
+
+  await setRole(owner.store, store.memberId, 'field');
+  await syncOnce(store);
+  expect(await columnOf(store, 'documents', 'id')).toEqual([]);
+  expect(await columnOf(store, 'members', 'id')).toEqual([store.memberId]);
+  expect(await listRefused(store)).toMatchObject([{ record: { entity: 'payments' } }]);
+
+  await setRole(owner.store, store.memberId, 'admin');
+  await syncOnce(store);
+  expect(await columnOf(store, 'documents', 'balance')).toEqual([12_000]);
+  expect(await unsentCount(store)).toBe(0);
+});
+
+test('a removed member’s device keeps only what never uploaded', async () => {
+  const { owner, worker, elm } = await crew();
+  await addTinyPhoto(owner.store, elm);
+  const rowOnly = await addTinyPhoto(worker.store, elm);
+  await syncInOrder(owner, worker);
+  const unsent = await addTinyPhoto(worker.store, elm);
+
+  await removeMember(owner.store, worker.store.memberId);
+  await syncOnce(worker.store);
+  expect(await columnOf(worker.store, 'members', 'status')).toEqual(['removed']);
+  expect(await columnOf(worker.store, 'projects', 'id')).toEqual([]);
+  expect(await columnOf(worker.store, 'evidence', 'id')).toEqual([rowOnly.id, unsent.id].sort());
+  expect(await storedFiles(worker)).toHaveLength(2);
+});
