@@ -3,32 +3,33 @@ import { AMONG } from '../db/caches/accountRows';
 import { callRpc } from '../server/callServer';
 import { lastSendable } from './outbox';
 import { keepRefusal } from './refusals';
+import { syncValues } from './syncValues';
 import { serverRow } from './wire';
 
-const BATCH_ENTRIES = 500;
-const BATCH_BYTES = 500_000;
+const MOST_ENTRIES = 500;
+const MOST_BYTES = 400_000;
+const LEAST_BYTES = 16_000;
 
-/** The next whole saves, oldest first. A batch that keeps failing shrinks, down to one save. */
-async function readBatch(store, lastSeq) {
+/** The next whole saves, oldest first, until they fill `room` bytes. */
+async function readBatch(store, lastSeq, room) {
   const candidates = await store.all(
-    `select groupId, attempts, length(payload) as bytes from {outbox}
+    `select groupId, length(payload) as size from {outbox}
      where lastError is null and seq <= ? order by seq limit ?`,
-    [lastSeq, BATCH_ENTRIES],
+    [lastSeq, MOST_ENTRIES],
   );
-  if (!candidates.length) return [];
-
   const groupIds = new Set();
-  let room = BATCH_BYTES / 4 ** candidates[0].attempts;
-  for (const { groupId, bytes } of candidates) {
+  let bytes = 0;
+  for (const { groupId, size } of candidates) {
     groupIds.add(groupId);
-    room -= bytes;
-    if (room <= 0) break;
+    bytes += size;
+    if (bytes >= room) break;
   }
-  return store.all(
+  const entries = await store.all(
     `select seq, id, groupId, entity, payload, baseEditedAt, activity, madeOnFree from {outbox}
      where groupId ${AMONG} order by seq`,
     [JSON.stringify([...groupIds])],
   );
+  return { saves: savesOf(entries), bytes };
 }
 
 function savesOf(entries) {
@@ -51,7 +52,10 @@ function savesOf(entries) {
 
 const idsOf = (saves) => JSON.stringify(saves.map((save) => save.id));
 
-async function send(store, deviceId, saves) {
+const countAttempt = (tx, saves) =>
+  tx.run(`update {outbox} set attempts = attempts + 1 where groupId ${AMONG}`, [idsOf(saves)]);
+
+async function send(store, deviceId, { saves, bytes }) {
   try {
     return await callRpc(store.supabase, 'push_changes', {
       p_workspace_id: store.workspaceId,
@@ -60,12 +64,12 @@ async function send(store, deviceId, saves) {
       p_saves: saves,
     });
   } catch (error) {
+    // Its size may be the cause, so batches stay smaller until the queue is empty.
     if (error.code === 'timeout' || error.code === 'server') {
-      await store.transaction((tx) =>
-        tx.run(`update {outbox} set attempts = attempts + 1 where groupId ${AMONG}`, [
-          idsOf(saves),
-        ]),
-      );
+      await store.transaction(async (tx) => {
+        await countAttempt(tx, saves);
+        await syncValues(tx).setValue('batchBytes', Math.max(bytes / 4, LEAST_BYTES));
+      });
     }
     throw error;
   }
@@ -75,7 +79,7 @@ async function settle(tx, saves, refused) {
   const refusedIds = new Set(refused.map((refusal) => refusal.id));
   const done = saves.filter((save) => !refusedIds.has(save.id));
   await tx.run(`delete from {outbox} where groupId ${AMONG}`, [idsOf(done)]);
-  await tx.run('update {outbox} set attempts = attempts / 2 where attempts > 0');
+  await countAttempt(tx, refused);
   // Newest first, which is the order to undo them in.
   for (const refusal of [...refused].reverse()) await keepRefusal(tx, refusal);
 }
@@ -83,12 +87,16 @@ async function settle(tx, saves, refused) {
 /** Sends what is waiting in the outbox. Resolves to whether a document now awaits its number. */
 export async function push(store, deviceId) {
   const lastSeq = await lastSendable(store, await readAccess(store));
+  if (!lastSeq) return false;
+  const reduced = await syncValues(store).getValue('batchBytes');
+  const nextBatch = () => readBatch(store, lastSeq, reduced ?? MOST_BYTES);
+
   let unnumbered = false;
-  for (;;) {
-    const saves = savesOf(await readBatch(store, lastSeq));
-    if (!saves.length) return unnumbered;
-    const reply = await send(store, deviceId, saves);
-    await store.transaction((tx) => settle(tx, saves, reply.refused));
+  for (let batch = await nextBatch(); batch.saves.length; batch = await nextBatch()) {
+    const reply = await send(store, deviceId, batch);
+    await store.transaction((tx) => settle(tx, batch.saves, reply.refused));
     unnumbered = reply.unnumbered;
   }
+  if (reduced) await store.transaction((tx) => syncValues(tx).setValue('batchBytes', null));
+  return unnumbered;
 }

@@ -57,8 +57,8 @@ export function startScheduler(store, { report, renewSession }) {
   }
 
   const unsubscribe = store.subscribe((written) => {
-    // A save writes its own table too. Counting a failed attempt writes only the outbox.
-    const saved = written.has('outbox') && written.size > 1;
+    // Counting a failed attempt also writes the outbox, and must not cut the backoff short.
+    const saved = written.has('outbox') && !written.has('sync_values');
     if (saved || written.has('workspaces')) syncIfNeeded().catch(console.warn);
     if (['files', 'outbox', 'store_values'].some((name) => written.has(name))) {
       files.nudge(AFTER_WRITE_MS);

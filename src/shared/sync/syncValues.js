@@ -1,6 +1,6 @@
 import { valuesIn } from '../db/values';
 
-/** Sync's values: `deviceId`, `place` (see `place.js`), `lastSyncAt`, `lastBeforeDowngrade`. */
+/** The named values that sync keeps for itself, such as its `place` and `lastSyncAt`. */
 export const syncValues = (queries) => valuesIn(queries, '{sync_values}');
 
 /** The id under which the server knows this copy of the workspace. */
