@@ -11,6 +11,7 @@ import { t } from '../../src/i18n';
 import { toast } from '../../src/shared/feedback/feedback';
 import { rules } from '../../src/shared/forms/rules';
 import { useRuledForm } from '../../src/shared/forms/useRuledForm';
+import ServerRow from './ServerRow';
 import SuccessorField from './SuccessorField';
 
 function Departure({ workspaceId, name, outcome, successors }) {
@@ -79,7 +80,7 @@ export default function DeleteAccountRow() {
   const [plan, setPlan] = useState(null);
   return (
     <>
-      <Row
+      <ServerRow
         icon="trash-2"
         color="danger"
         title={t('team.deletion.title')}

@@ -3,10 +3,10 @@ import { Notice, Row, Section, Stack, Text } from '../../components/ui';
 import { resendInvitation } from '../../src/features/team/invitations';
 import { t } from '../../src/i18n';
 import { toast } from '../../src/shared/feedback/feedback';
-import { useAction } from '../../src/shared/feedback/useAction';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { useStore } from '../../src/shared/query/storeContext';
 import { themed } from '../../theme';
+import ServerRow from './ServerRow';
 import { useShareInvitation } from './useShareInvitation';
 
 export default function InvitationSection({ member }) {
@@ -15,10 +15,11 @@ export default function InvitationSection({ member }) {
   const format = useFormat();
   const share = useShareInvitation();
   const open = member.state === 'invited';
-  const resend = useAction(async () => {
+
+  async function resend() {
     const { mailProblem } = await resendInvitation(store, member.id);
     if (!mailProblem) toast(t('team.invitation.resent'));
-  });
+  }
 
   return (
     <>
@@ -49,13 +50,7 @@ export default function InvitationSection({ member }) {
             onPress={() => share(member)}
           />
         )}
-        <Row
-          icon="mail"
-          color="link"
-          title={t('team.invitation.resend')}
-          disabled={resend.busy}
-          onPress={resend.run}
-        />
+        <ServerRow icon="mail" color="link" title={t('team.invitation.resend')} onPress={resend} />
       </Section>
     </>
   );

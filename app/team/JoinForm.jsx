@@ -17,9 +17,9 @@ const schema = z.object({ code: rules.typed(readCode), name: rules.text() });
 
 /**
  * The code, the user's name and the Join button, inside a workspace or outside one. It opens the
- * joined workspace by itself and then calls `onJoined(membership)`, which is optional.
+ * joined workspace.
  */
-export default function JoinForm({ code: givenCode, onJoined }) {
+export default function JoinForm({ code: givenCode }) {
   const { device, user, openWorkspace } = useSession();
   const client = useQueryClient();
   const linkedCode = useInvitationCode();
@@ -37,7 +37,6 @@ export default function JoinForm({ code: givenCode, onJoined }) {
     // Someone who was removed and has come back has this workspace open already.
     await client.invalidateQueries({ queryKey: keys.store(store) });
     toast(t('team.join.joined', { name: store.membership.name }));
-    await onJoined?.(store.membership);
   });
 
   return (

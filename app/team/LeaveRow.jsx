@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { Card, FormSheet, Notice, Row, Text } from '../../components/ui';
+import { Card, FormSheet, Notice, Text } from '../../components/ui';
 import { Refusal } from '../../lib/errors';
 import { leaveWorkspace, listDepartures } from '../../src/features/team/membership';
 import { t } from '../../src/i18n';
@@ -10,6 +10,7 @@ import { useLocalQuery } from '../../src/shared/query/hooks';
 import { useStore } from '../../src/shared/query/storeContext';
 import { unsentCount } from '../../src/shared/sync/outbox';
 import { adoptRemoval } from '../../src/shared/sync/place';
+import ServerRow from './ServerRow';
 import SuccessorField from './SuccessorField';
 
 function LeaveSheet({ departure: { workspaceId, name, outcome, successors }, onClose }) {
@@ -61,7 +62,7 @@ export default function LeaveRow() {
 
   return (
     <>
-      <Row icon="user-minus" color="danger" title={t('team.leave.title')} onPress={begin} />
+      <ServerRow icon="user-minus" color="danger" title={t('team.leave.title')} onPress={begin} />
       {departure && <LeaveSheet departure={departure} onClose={() => setDeparture(null)} />}
     </>
   );

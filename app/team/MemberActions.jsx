@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { leave } from '../../components/navigation/navigationRef';
-import { Button, Card, Row } from '../../components/ui';
+import { Button, Card } from '../../components/ui';
 import {
   checkRoomToInvite,
   nameOf,
@@ -15,6 +15,7 @@ import { useFormat } from '../../src/shared/format/useFormat';
 import { useAccess, useStore } from '../../src/shared/query/storeContext';
 import LeaveRow from './LeaveRow';
 import { ago } from './memberLabels';
+import ServerRow from './ServerRow';
 
 function RoleRow({ member }) {
   const store = useStore();
@@ -34,7 +35,7 @@ function RoleRow({ member }) {
   }
 
   return (
-    <Row
+    <ServerRow
       icon="shield"
       color="link"
       title={t('team.role.change')}
@@ -68,7 +69,9 @@ function RemoveRow({ member }) {
     leave(navigation);
   }
 
-  return <Row icon="user-x" color="danger" title={t('team.removal.title')} onPress={remove} />;
+  return (
+    <ServerRow icon="user-x" color="danger" title={t('team.removal.title')} onPress={remove} />
+  );
 }
 
 function RevokeRow({ member: { id, email } }) {
@@ -85,7 +88,7 @@ function RevokeRow({ member: { id, email } }) {
     leave(navigation);
   }
 
-  return <Row icon="x-circle" color="danger" title={title} onPress={revoke} />;
+  return <ServerRow icon="x-circle" color="danger" title={title} onPress={revoke} />;
 }
 
 /** What ends a member's screen: the changes to their role and their place on the team. */

@@ -1,89 +1,45 @@
-import { useState } from 'react';
-import { Button, Card, CentredScreen, Loaded, Row, Sheet } from '../../components/ui';
+import { useQuery } from '@tanstack/react-query';
+import { Loaded } from '../../components/ui';
 import Overlays from '../../components/ui/sheets/Overlays';
+import { Refusal } from '../../lib/errors';
 import { useSession } from '../../providers/SessionProvider';
+import { followMemberships } from '../../src/features/team/membership';
 import { useLeftovers } from '../../src/features/team/queries';
-import { t } from '../../src/i18n';
-import { eraseMembership } from '../../src/shared/db/memberships';
-import { ask } from '../../src/shared/feedback/feedback';
-import { useAccess } from '../../src/shared/query/storeContext';
-import JoinForm from './JoinForm';
-import Leftovers from './Leftovers';
+import { openStore } from '../../src/shared/db/store';
+import { keys } from '../../src/shared/query/keys';
+import { useAccess, useStore } from '../../src/shared/query/storeContext';
+import MembershipEnded from './MembershipEnded';
 
-/** The ways on that keep the unsent work, then the one that deletes it. */
-function WaysOn({ erase }) {
-  const { membership, memberships, openWorkspace, signOut } = useSession();
-  const [joining, setJoining] = useState(false);
+const CHECK_EVERY_MS = 60_000;
 
-  async function confirmErase() {
-    const agreed = await ask({
-      title: t('team.ended.eraseQuestion'),
-      message: t('team.ended.eraseMessage'),
-      action: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed) await erase();
-  }
-
-  return (
-    <>
-      <Card>
-        {memberships
-          .filter(({ key }) => key !== membership.key)
-          .map((other) => (
-            <Row
-              key={other.key}
-              icon="briefcase"
-              title={t('team.ended.open', { name: other.name })}
-              onPress={() => openWorkspace(other)}
-            />
-          ))}
-        <Row icon="log-in" title={t('team.ended.join')} onPress={() => setJoining(true)} />
-        <Row icon="log-out" color="link" title={t('team.ended.signOut')} onPress={signOut} />
-        <Row icon="trash-2" color="danger" title={t('team.ended.erase')} onPress={confirmErase} />
-      </Card>
-      {joining && (
-        <Sheet title={t('team.ended.join')} onClose={() => setJoining(false)}>
-          <JoinForm />
-        </Sheet>
-      )}
-    </>
-  );
+/** Sync watches the open workspace of a member. This watches the device's other copies. */
+function useIdleCopies(active) {
+  const { device, membership, memberships } = useSession();
+  const store = useStore();
+  const idle = memberships.filter(({ key }) => !active || key !== membership.key);
+  const open = (copy) => (copy.key === membership.key ? store : openStore(device, copy));
+  useQuery({
+    queryKey: keys.server('idleCopies', idle),
+    queryFn: async () => followMemberships(await Promise.all(idle.map(open))),
+    enabled: idle.length > 0,
+    refetchInterval: CHECK_EVERY_MS,
+    // No signal only means waiting for the next check.
+    throwOnError: (error) => !(error instanceof Refusal),
+  });
 }
 
-function Ended({ leftovers }) {
-  const { device, membership, reload } = useSession();
-  const title = t('team.ended.title', { name: useAccess().workspaceName });
-  const erase = () => eraseMembership(device, membership).then(() => reload());
-
-  if (!leftovers.captures.length && !leftovers.payments.length) {
-    return (
-      <CentredScreen title={title} message={t('team.ended.message')}>
-        <Button main title={t('team.ended.next')} onPress={erase} />
-      </CentredScreen>
-    );
-  }
-  return (
-    <CentredScreen title={title} message={t('team.ended.withLeftovers')}>
-      <Leftovers {...leftovers} />
-      <WaysOn erase={erase} />
-    </CentredScreen>
-  );
-}
-
-function EndedScreen() {
+function Ended() {
   return (
     <>
-      <Loaded query={useLeftovers()}>{(leftovers) => <Ended leftovers={leftovers} />}</Loaded>
+      <Loaded query={useLeftovers()}>{(left) => <MembershipEnded leftovers={left} />}</Loaded>
       <Overlays />
     </>
   );
 }
 
-/**
- * Shows `children` to a member, and to one who was removed or has left, what remains on the device.
- * It belongs inside `WorkspaceProvider` and around `SyncProvider`.
- */
+/** Shows `children` to a member, and to one who was removed or has left, what remains on the device. */
 export default function MembershipGate({ children }) {
-  return useAccess().status === 'active' ? children : <EndedScreen />;
+  const active = useAccess().status === 'active';
+  useIdleCopies(active);
+  return active ? children : <Ended />;
 }

@@ -5,12 +5,12 @@ import { codeInLink } from '../../src/features/team/invitationCode';
 import { usedCode } from '../../src/features/team/membership';
 import { keys } from '../../src/shared/query/keys';
 
-/** The code last accepted on this device: null if there is none, undefined while it is read. */
+/** See `usedCode`. It is undefined while it is read. */
 export function useUsedCode() {
-  const { device } = useSession();
+  const { device, memberships } = useSession();
   return useQuery({
     queryKey: keys.device('usedCode'),
-    queryFn: () => usedCode(device),
+    queryFn: () => usedCode(device, memberships),
     throwOnError: true,
   }).data;
 }
