@@ -68,6 +68,7 @@ test('photos are marked, reviewed, sorted and attached @screens', async ({ page 
     await button(page, 'Next').click();
     await drawMark(page, BOX);
     await button(page, 'Done').click();
+    await button(page, /Hail damage/).click();
     await expect(button(page, /^Photo, .*1 mark$/)).toBeVisible();
     await inspect(page, 'evidence-grid');
   });
