@@ -9,7 +9,7 @@ import {
   SearchBox,
   Text,
 } from '../../components/ui';
-import { checkRoomForProject } from '../../src/features/projects/api';
+import { MOST_COUNTED, checkRoomForProject } from '../../src/features/projects/api';
 import { useProjectCount, useProjectPages } from '../../src/features/projects/queries';
 import { t } from '../../src/i18n';
 import { useAccess, useStore } from '../../src/shared/query/storeContext';
@@ -43,7 +43,9 @@ export default function ProjectListScreen({ navigation }) {
       {count > 0 && (
         <>
           <Text variant="small" color="secondary">
-            {t('projects.count', { count })}
+            {count > MOST_COUNTED
+              ? t('projects.countOver', { most: MOST_COUNTED })
+              : t('projects.count', { count })}
           </Text>
           <ListColumns
             title={t('projects.one')}

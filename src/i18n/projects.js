@@ -5,6 +5,7 @@ export const projects = {
   edit: 'Edit project',
   search: 'Search projects',
   count: { one: '1 project', other: '%{count} projects' },
+  countOver: 'Over %{most} projects',
   openTasks: { one: '1 open task', other: '%{count} open tasks' },
   tasksColumn: 'Tasks',
   name: 'Project name',

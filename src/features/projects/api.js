@@ -33,9 +33,13 @@ export function listProjects(store, { limit, offset = 0, ...filter }) {
   ]);
 }
 
+export const MOST_COUNTED = 500;
+
+/** Stops one past `MOST_COUNTED`, so that counting costs the same in a workspace of any size. */
 export async function countProjects(store, filter) {
   const { sql, params } = conditionOf(filter);
-  return (await store.first(`select count(*) as count ${FROM} and ${sql}`, params)).count;
+  const matches = `select 1 ${FROM} and ${sql} limit ${MOST_COUNTED + 1}`;
+  return (await store.first(`select count(*) as count from (${matches})`, params)).count;
 }
 
 export const readProject = (reader, id) =>
