@@ -37,7 +37,7 @@ export default function DocumentList({ kind, header, createFirst, status, onStat
       }
     : { icon: 'filter', title: t('documents.emptyStatus') };
 
-  const filters = !createFirst && (
+  const filters = !createFirst && documents.isSuccess && (
     <>
       <Chips
         label={t('documents.statusLabel')}

@@ -23,7 +23,10 @@ const BEHIND = {
 export default function MoneyScreen({ navigation, route: { params } }) {
   const newDocument = useNewDocument();
   const { value, kind } = LISTS.find((list) => list.value === params?.list) ?? LISTS[0];
-  const none = useDocumentCount({ kind }).data === 0;
+  const counts = {
+    invoice: useDocumentCount({ kind: 'invoice' }).data,
+    estimate: useDocumentCount({ kind: 'estimate' }).data,
+  };
   const create = kind && newDocument(kind);
   const header = (
     <>
@@ -38,13 +41,19 @@ export default function MoneyScreen({ navigation, route: { params } }) {
     </>
   );
   return (
-    <Screen root scroll={false} width="wide" title={t('documents.money')} action={!none && create}>
+    <Screen
+      root
+      scroll={false}
+      width="wide"
+      title={t('documents.money')}
+      action={counts[kind] > 0 && create}
+    >
       {kind ? (
         <DocumentList
           key={kind}
           kind={kind}
           header={header}
-          createFirst={none && create}
+          createFirst={counts[kind] === 0 && create}
           status={params?.status}
           onStatus={(status) => navigation.setParams({ status })}
         />

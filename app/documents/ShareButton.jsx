@@ -1,8 +1,8 @@
 import { Button } from '../../components/ui';
 import { sharePdf } from '../../lib/pdf';
+import { useDarkroom } from '../../providers/DarkroomProvider';
 import { useSync } from '../../providers/SyncProvider';
-import { checkNumbered, recordSending } from '../../src/features/documents/events';
-import { requireSettlement } from '../../src/features/documents/read';
+import { checkNumbered, recordSending, requireSettlement } from '../../src/features/documents/api';
 import { documentPaper } from '../../src/features/paper/api';
 import { t } from '../../src/i18n';
 import { ask } from '../../src/shared/feedback/feedback';
@@ -12,12 +12,15 @@ import { useStore } from '../../src/shared/query/storeContext';
 export default function ShareButton({ id, style }) {
   const store = useStore();
   const { online, syncNow } = useSync();
+  const { printCopyOf } = useDarkroom();
   const title = t('documents.share');
 
   async function share() {
     if (online && !(await store.get('documents', id))?.number) await syncNow();
     const { document, pendingLateFee } = await requireSettlement(store, id);
     checkNumbered(document);
+    // A shot taken a moment ago may still be stamping. The paper's warning counts any that fail.
+    await Promise.allSettled(document.evidenceIds.map((evidenceId) => printCopyOf(evidenceId)));
     const paper = await documentPaper(store, id);
     const question = { title, message: paper.warning, action: t('documents.shareAnyway') };
     if (paper.warning && !(await ask(question))) return;

@@ -7,20 +7,19 @@ const PER_FOLD = 50;
 const foldOf = (index) => Math.floor(index / PER_FOLD);
 
 /**
- * The rows of a card of `lines`. A long document shows one fold of them at a time, which keeps it
- * quick to draw and what follows it within reach. The fold of the line `current` opens by itself.
+ * The rows of a card of `lines`. A long document shows them in folds, which keeps it quick to draw
+ * and what follows it within reach. The fold of the line `current` opens by itself.
  */
 export function useFoldedLines(lines, renderLine, current = null) {
-  const [shown, setShown] = useState({ current, fold: foldOf(current ?? 0) });
-  if (shown.current !== current) {
-    setShown({ current, fold: current === null ? shown.fold : foldOf(current) });
-  }
+  const [shown, setShown] = useState({ current, folds: { [foldOf(current ?? 0)]: true } });
+  const setFold = (fold, open) => setShown({ current, folds: { ...shown.folds, [fold]: open } });
+  if (current !== null && current !== shown.current) setFold(foldOf(current), true);
   if (lines.length <= PER_FOLD) return lines.map(renderLine);
 
   return Array.from({ length: foldOf(lines.length - 1) + 1 }, (_, fold) => {
     const first = fold * PER_FOLD;
     const within = lines.slice(first, first + PER_FOLD);
-    const open = fold === shown.fold;
+    const open = Boolean(shown.folds[fold]);
     const heading = (
       <Row
         key={fold}
@@ -32,7 +31,7 @@ export function useFoldedLines(lines, renderLine, current = null) {
             : t('documents.lines.one', { position: first + 1 })
         }
         right={<Icon name={open ? 'chevron-up' : 'chevron-down'} color="link" />}
-        onPress={() => setShown({ current, fold: open ? null : fold })}
+        onPress={() => setFold(fold, !open)}
       />
     );
     return [heading, ...(open ? within.map((line, index) => renderLine(line, first + index)) : [])];

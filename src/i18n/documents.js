@@ -80,7 +80,6 @@ export const documents = {
     tax: 'Tax',
     total: 'Total',
     deposit: 'Deposit due',
-    balance: 'Balance due',
     atRate: '%{label} (%{rate}%)',
   },
   lines: {
@@ -112,7 +111,7 @@ export const documents = {
   evidence: {
     title: 'Evidence',
     attach: 'Attach evidence',
-    hint: 'Photos print after the totals, with their stamp and marks.',
+    hint: 'Photos print with their stamp and marks.',
     tooMany: 'A document holds up to %{max} pieces of evidence; this has %{length}.',
   },
   signature: {
@@ -126,7 +125,7 @@ export const documents = {
   draft: {
     resume: 'It was not saved. Continue where you left off.',
     edit: 'Unfinished changes to %{number}',
-    restored: 'This is what you had typed. It is not saved yet.',
+    restored: 'Your unsaved work is back.',
     notKept: 'What you type here will be lost if the app closes before you save.',
   },
   locked: {
@@ -142,6 +141,7 @@ export const documents = {
       'It gets its final number at the next sync. You can preview it and record payments now, and send it then.',
     refusal: 'This needs its final number before it goes out. Connect, and try again.',
   },
+  deletedParty: '%{name} has been deleted. Choose again.',
   previousNumber: 'This was %{number}. Another device had already used that number.',
   preview: 'Preview',
   share: 'Share PDF',

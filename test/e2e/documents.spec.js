@@ -174,16 +174,24 @@ test('an estimate is signed in person, takes a deposit and becomes an invoice, o
   await button(page, 'Approve estimate').click();
   await expect(text(page, 'Approved by Dana Reyes')).toBeVisible();
   await expect(button(page, 'Edit')).toHaveCount(0);
+  await button(page, 'Record deposit').click();
+  await page.getByText('Deposit $1,500.00').click();
+  await button(page, 'Save payment').click();
+  await expect(text(page, '$1,500.00 of $1,500.00 received')).toBeVisible();
   await inspect(page, 'estimate');
 
   await button(page, 'Convert to invoice').click();
   await expect(page.getByRole('heading', { name: 'INV-0001' })).toBeVisible();
   const pdf = await share(page);
   expect(pdf.text).toContain('Tear-off and labor');
+  expect(pdf.text).toMatch(/Balance due \$4,500\.00/);
 
   await button(page, 'Back').click();
   await expect(button(page, 'Open invoice INV-0001')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, /(INV|EST)-0001/)).toHaveCount(2);
+  await expect(button(page, /(INV|EST)-0001/)).toHaveText([
+    /Partially paid.*\$4,500\.00 owed/,
+    /Approved.*Invoiced/,
+  ]);
   await inspect(page, 'project-documents');
 });

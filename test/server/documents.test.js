@@ -1,3 +1,4 @@
+import { readKeptLook } from '../../src/features/branding/api';
 import {
   convertEstimate,
   listDocuments,
@@ -64,4 +65,23 @@ test('what the client signed on one device stands over an edit made on another',
 
   const invoice = await convertEstimate(stores[1], estimate.id);
   expect((await readDocument(stores[1], invoice.id)).settlement.total).toBe(22000);
+});
+
+test('an estimate signed and converted before it had a number keeps its terms', async () => {
+  const { stores, syncBoth } = await twoDevices();
+  const setTerms = (standardTerms) =>
+    stores[0].write((tx) => tx.update('business_settings', tx.workspaceId, { standardTerms }));
+  await setTerms('Ten-year warranty');
+  const estimate = await addEstimate(stores[0]);
+  await signOff(stores[0], estimate);
+  await convertEstimate(stores[0], estimate.id);
+  await setTerms('One-year warranty');
+  await syncBoth();
+
+  expect(await readDocument(stores[1], estimate.id)).toMatchObject({
+    number: 'EST-0002',
+    invoice: { number: 'INV-0001' },
+    settlement: { status: 'approved' },
+  });
+  expect((await readKeptLook(stores[1], estimate.id)).standardTerms).toBe('Ten-year warranty');
 });

@@ -1,5 +1,5 @@
 import { LIMITS } from '#invoicing/limits.js';
-import { saveClient } from '../../src/features/clients/api';
+import { removeClient, saveClient } from '../../src/features/clients/api';
 import {
   attachEvidence,
   checkRoomFor,
@@ -100,6 +100,7 @@ describe('the Free plan', () => {
 
     await saveDocument(store, { id: first.id, notes: 'Thanks' });
     await expect(saveDocument(store, { id, notes: 'Thanks' })).rejects.toThrow('read-only');
+    await expect(voidDocument(store, id)).rejects.toThrow('read-only');
     await recordSending(store, id);
     await recordPayment(store, { documentId: id, amount: 22000, method: 'cash' });
     expect(await numbers({ status: 'paid' })).toEqual(['INV-0004']);
@@ -166,7 +167,7 @@ describe('the editor', () => {
   test('keeps a draft for each starting point until it is saved', async () => {
     const { id: clientId } = await saveClient(store, { name: 'Dana Reyes' });
     const start = { kind: 'invoice', clientId };
-    await keepDraft(store, start, { notes: 'Half a sen', evidenceIds: ['a'] });
+    await keepDraft(store, { ...start, evidenceIds: 'a' }, { notes: 'Half a sen' });
     expect(await listDrafts(store)).toEqual([{ start, number: null, clientName: 'Dana Reyes' }]);
     expect((await readForEditor(store, { kind: 'invoice' })).draft).toBeNull();
     expect((await readForEditor(store, { ...start, evidenceIds: 'b,a' })).draft).toEqual({
@@ -178,6 +179,12 @@ describe('the editor', () => {
     expect(await listDrafts(store)).toHaveLength(1);
     await saveDocument(store, { ...start, lines: (await addEstimate(store)).lines }, start);
     expect(await listDrafts(store)).toEqual([]);
+  });
+
+  test('refuses a client who was deleted while the draft waited', async () => {
+    const { id: clientId } = await saveClient(store, { name: 'Dana Reyes' });
+    await removeClient(store, clientId);
+    await expect(addInvoice(store, { clientId })).rejects.toThrow('Dana Reyes has been deleted');
   });
 });
 

@@ -12,8 +12,6 @@ import {
 import { useDocument } from '../../../src/features/documents/queries';
 import { useEvidenceByIds } from '../../../src/features/evidence/queries';
 import { t } from '../../../src/i18n';
-import { useReadOnly } from '../../../src/shared/access/useReadOnly';
-import { showFailure } from '../../../src/shared/feedback/feedback';
 import { useWide } from '../../../theme';
 import RefreshLookNotice from '../../branding/RefreshLookNotice';
 import EvidenceStrip from '../../evidence/EvidenceStrip';
@@ -25,6 +23,7 @@ import Details from './Details';
 import Endings from './Endings';
 import SignoffSection from './SignoffSection';
 import Summary from './Summary';
+import { useUnlessReadOnly } from './useUnlessReadOnly';
 
 function NumberNotice({ document: { number, previousNumber } }) {
   if (!number) {
@@ -71,10 +70,10 @@ export default function DocumentScreen({ navigation, route: { params } }) {
   const { id } = params;
   const wide = useWide();
   const query = useDocument(id);
-  const readOnly = useReadOnly({ document: query.data });
+  const unlessReadOnly = useUnlessReadOnly(query.data);
   const edit = {
     title: t('common.edit'),
-    onPress: () => (readOnly ? showFailure(readOnly) : navigation.navigate('EditDocument', { id })),
+    onPress: unlessReadOnly(() => navigation.navigate('EditDocument', { id })),
   };
   const footer = (
     <Stack row align="stretch" justify="flex-end">

@@ -1,24 +1,24 @@
 import { numberOf } from '#invoicing/numbers.js';
 import { Card, Row } from '../../../components/ui';
-import { Refusal } from '../../../lib/errors';
 import { voidDocument } from '../../../src/features/documents/api';
-import { voidProblem } from '../../../src/features/documents/rules';
+import { refuseIf, voidProblem } from '../../../src/features/documents/rules';
 import { t } from '../../../src/i18n';
 import { ask, toast } from '../../../src/shared/feedback/feedback';
 import { useStore } from '../../../src/shared/query/storeContext';
 import { useNewDocument } from '../useNewDocument';
+import { useUnlessReadOnly } from './useUnlessReadOnly';
 
 /** Duplicate and Void. Where a payment stands in the way of voiding, the row stays and says so. */
 export default function Endings({ document }) {
   const store = useStore();
   const newDocument = useNewDocument();
+  const unlessReadOnly = useUnlessReadOnly(document);
   const { id, kind, settlement } = document;
   const number = numberOf(document);
   const title = t(`documents.${kind}.void`);
 
   async function makeVoid() {
-    const problem = voidProblem(settlement);
-    if (problem) throw new Refusal(problem);
+    refuseIf(voidProblem(settlement));
     const message = t('documents.void.question', { number });
     const action = t('documents.void.confirm');
     if (!(await ask({ title, message, action, destructive: true }))) return;
@@ -35,7 +35,7 @@ export default function Endings({ document }) {
         title={t('documents.duplicate')}
       />
       {(settlement.voidable || settlement.editable) && (
-        <Row icon="slash" color="danger" title={title} onPress={makeVoid} />
+        <Row icon="slash" color="danger" title={title} onPress={unlessReadOnly(makeVoid)} />
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import { signoffProblem } from '../../../src/features/documents/rules';
 import { t } from '../../../src/i18n';
 import { useFormat } from '../../../src/shared/format/useFormat';
 import SignatureRow from './SignatureRow';
+import { useUnlessReadOnly } from './useUnlessReadOnly';
 
 const MARKS = {
   approved: { name: 'check-circle', color: 'success' },
@@ -11,9 +12,11 @@ const MARKS = {
 };
 
 /** The client's answer or, until there is one, the way to take it in person. */
-export default function SignoffSection({ document: { id, settlement, clientSignature } }) {
+export default function SignoffSection({ document }) {
   const navigation = useNavigation();
   const format = useFormat();
+  const unlessReadOnly = useUnlessReadOnly(document);
+  const { id, settlement, clientSignature } = document;
   const { signoff } = settlement;
   if (!signoff && signoffProblem(settlement)) return null;
   return (
@@ -30,7 +33,7 @@ export default function SignoffSection({ document: { id, settlement, clientSigna
           title={t('documents.signoff.action')}
           detail={t('documents.signoff.detail')}
           label={t('documents.signoff.action')}
-          onPress={() => navigation.navigate('SignDocument', { id })}
+          onPress={unlessReadOnly(() => navigation.navigate('SignDocument', { id }))}
         />
       )}
       {signoff?.comment && (

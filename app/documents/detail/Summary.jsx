@@ -26,11 +26,11 @@ function InvoiceButton({ estimate: { id, invoice } }) {
   return <Button icon="file-text" onPress={convert} style={styles.action} {...look} />;
 }
 
-/** Who the document is for, where it stands and the figure that matters now. */
+/** Who the document is for, what it comes to and where it stands. */
 export default function Summary({ document }) {
   const format = useFormat();
   const { settlement } = document;
-  const { status, owing, balance, total } = settlement;
+  const { status, total } = settlement;
   const due = dueNote(settlement, useStore().today(), format);
   return (
     <Card padded>
@@ -41,7 +41,7 @@ export default function Summary({ document }) {
         <Pill {...documentPill(status)} />
       </Stack>
       <Text variant="small" color="secondary">
-        {t(owing ? 'documents.totals.balance' : `documents.${document.kind}.total`)}
+        {t(`documents.${document.kind}.total`)}
       </Text>
       <Text
         figures
@@ -49,7 +49,7 @@ export default function Summary({ document }) {
         color={status === 'void' ? 'secondary' : 'text'}
         style={status === 'void' && styles.struck}
       >
-        {format.money(owing ? balance : total)}
+        {format.money(total)}
       </Text>
       {due && (
         <Text variant="small" weight="medium" color={due.color}>

@@ -10,10 +10,9 @@ import {
   TextField,
 } from '../../../components/ui';
 import SignatureField from '../../../components/ui/fields/SignatureField';
-import { saveDocument } from '../../../src/features/documents/api';
+import { keepsClient, saveDocument } from '../../../src/features/documents/api';
 import { dropDraft } from '../../../src/features/documents/drafts';
 import { useEditorContent, useRoomRefusal } from '../../../src/features/documents/queries';
-import { keepsClient } from '../../../src/features/documents/read';
 import { editProblem } from '../../../src/features/documents/rules';
 import { readProject } from '../../../src/features/projects/api';
 import { t } from '../../../src/i18n';
@@ -28,7 +27,7 @@ import EvidenceSection from './EvidenceSection';
 import LinesSection from './LinesSection';
 import LiveTotals, { TotalFooter, TotalsSection } from './LiveTotals';
 import TermsSection from './TermsSection';
-import { useDraft } from './useDraft';
+import { changedFields, useDraft } from './useDraft';
 
 function NoRoomNotice({ kind }) {
   const refusal = useRoomRefusal(kind);
@@ -55,7 +54,11 @@ function Editor({ start, document, draft, navigation }) {
   const clientFixed = Boolean(id) && keepsClient(settlement);
 
   async function save(values) {
-    const saved = await saveDocument(store, { ...values, ...(id ? { id } : { kind }) }, start);
+    // Only what was changed here, so that a teammate's edit that arrived meanwhile stays.
+    const fields = id
+      ? { ...changedFields(values, typed, form.getValues()), id }
+      : { ...values, kind };
+    const saved = await saveDocument(store, fields, start);
     toast(t(`documents.${kind}.saved`));
     if (id) leave(navigation);
     else navigation.replace('Document', { id: saved.id });

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Row, Section } from '../../../components/ui';
-import { Refusal } from '../../../lib/errors';
-import { lineCountProblem } from '../../../src/features/documents/rules';
+import { lineCountProblem, refuseIf } from '../../../src/features/documents/rules';
 import { t } from '../../../src/i18n';
 import { ask } from '../../../src/shared/feedback/feedback';
 import { useFormat } from '../../../src/shared/format/useFormat';
@@ -76,8 +75,7 @@ export default function LinesSection() {
   function add(values, focus) {
     const last = lineAt(fields.length - 1);
     const index = last && isBlank(last) ? fields.length - 1 : fields.length;
-    const problem = lineCountProblem(index + 1);
-    if (problem) throw new Refusal(problem);
+    refuseIf(lineCountProblem(index + 1));
     if (index < fields.length) remove(index);
     append(typedLine({ id: store.newId(), ...values }, format), {
       focusName: `lines.${index}.${focus}`,

@@ -1,6 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { IconButton, Stack, SwitchRow, TextField } from '../../../components/ui';
+import { Card, IconButton, Stack, SwitchRow, TextField } from '../../../components/ui';
 import { t } from '../../../src/i18n';
 import { themed } from '../../../theme';
 import { LineAmount } from '../LineRow';
@@ -21,7 +20,7 @@ const Tool = (props) => <IconButton size={20} color="secondary" {...props} />;
 export default function OpenLine({ name, onUp, onDown, onRemove }) {
   const styles = useStyles();
   return (
-    <View>
+    <Card style={styles.frame}>
       <TextField
         required
         kind="long"
@@ -58,11 +57,12 @@ export default function OpenLine({ name, onUp, onDown, onRemove }) {
         <Tool icon="trash-2" label={t('documents.lines.remove')} onPress={onRemove} />
         <LiveAmount name={name} style={styles.half} />
       </Stack>
-    </View>
+    </Card>
   );
 }
 
-const useStyles = themed(({ space }) => ({
+const useStyles = themed(({ colors, radius, space }) => ({
+  frame: { margin: space.sm, borderRadius: radius.control, borderColor: colors.outline },
   half: { flex: 1 },
   tools: { paddingLeft: 2, paddingRight: space.lg },
 }));

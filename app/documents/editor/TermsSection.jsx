@@ -7,7 +7,7 @@ import { useFormat } from '../../../src/shared/format/useFormat';
 import { themed } from '../../../theme';
 import { schema } from './documentForm';
 
-const USUAL_TERMS = [0, 7, 15, 30, 60].map((count) => ({
+const USUAL_TERMS = [0, 15, 30].map((count) => ({
   value: count,
   label: t('documents.days', { count }),
 }));
@@ -35,6 +35,7 @@ export default function TermsSection({ kind }) {
         />
         <View style={styles.chips}>
           <Chips
+            wrap
             label={t('documents.paymentTerms')}
             options={USUAL_TERMS}
             value={termsDays}

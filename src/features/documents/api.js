@@ -1,4 +1,10 @@
-export { convertEstimate, recordSending, signInPerson, voidDocument } from './events';
+export {
+  checkNumbered,
+  convertEstimate,
+  recordSending,
+  signInPerson,
+  voidDocument,
+} from './events';
 export { listDocuments } from './lists';
-export { readDocument, readForEditor } from './read';
+export { keepsClient, readDocument, readForEditor, requireSettlement } from './read';
 export { attachEvidence, checkRoomFor, saveDocument } from './save';

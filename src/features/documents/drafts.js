@@ -4,12 +4,17 @@
 const keyOf = ({ id, kind, projectId, clientId, copyOf }) =>
   JSON.stringify({ id, kind, projectId, clientId, copyOf }, (_, value) => value ?? undefined);
 
+/** The evidence that a new document was begun with. */
+export const evidenceOf = (start) => (start.evidenceIds ? start.evidenceIds.split(',') : undefined);
+
 /** The fields that differ from where the editor started, as typed; null if none were kept. */
 export async function readDraft(reader, start) {
-  const draft = await reader.first('select typed from {document_drafts} where start = ?', [
+  const row = await reader.first('select typed from {document_drafts} where start = ?', [
     keyOf(start),
   ]);
-  return draft && JSON.parse(draft.typed);
+  const draft = row && JSON.parse(row.typed);
+  if (!draft?.evidenceIds || !start.evidenceIds) return draft;
+  return { ...draft, evidenceIds: [...new Set([...draft.evidenceIds, ...evidenceOf(start)])] };
 }
 
 export const dropDraft = (tx, start) =>
@@ -21,7 +26,7 @@ export const keepDraft = (store, start, typed) =>
     Object.keys(typed).length
       ? tx.run('insert or replace into {document_drafts} (start, typed) values (?, ?)', [
           keyOf(start),
-          JSON.stringify(typed),
+          JSON.stringify({ evidenceIds: evidenceOf(start), ...typed }),
         ])
       : dropDraft(tx, start),
   );

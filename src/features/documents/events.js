@@ -3,12 +3,13 @@ import { contentOf } from '#invoicing/ledger/content.js';
 import { numberOf } from '#invoicing/numbers.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
+import { readOnlyRefusal } from '../../shared/access/planLimits';
 import { derivedId } from '../../shared/db/ids';
 import { sameValue } from '../../shared/db/validate';
 import { currentLook } from '../branding/api';
 import { fixLateFee } from '../payments/api';
 import { requireSettlement } from './read';
-import { signoffProblem, voidProblem } from './rules';
+import { refuseIf, signoffProblem, voidProblem } from './rules';
 import { insertDocument } from './save';
 
 const addEvent = (tx, document, kind, values) =>
@@ -24,6 +25,17 @@ async function markSent(tx, document) {
     [document.id],
   );
   if (!earlier) await addEvent(tx, document, 'sent', { look: await currentLook(tx) });
+}
+
+/** A provisional document cannot be sent, yet the standard terms that were signed must stay. */
+async function keepLook(tx, { id: documentId }) {
+  const event = { documentId, kind: 'restyled', day: tx.today(), look: await currentLook(tx) };
+  await tx.insert('document_events', event, { log: false });
+}
+
+async function checkNotReadOnly(tx, document) {
+  const refusal = await readOnlyRefusal(tx, tx.access, { document });
+  if (refusal) throw refusal;
 }
 
 export function checkNumbered(document) {
@@ -48,8 +60,8 @@ export const recordSending = (store, id) =>
 export const voidDocument = (store, id) =>
   store.write(async (tx) => {
     const settlement = await requireSettlement(tx, id);
-    const problem = voidProblem(settlement);
-    if (problem) throw new Refusal(problem);
+    refuseIf(voidProblem(settlement));
+    await checkNotReadOnly(tx, settlement.document);
     await addEvent(tx, settlement.document, 'void');
   });
 
@@ -62,14 +74,14 @@ export const signInPerson = (store, shown, { signerName, decision, comment, sign
     const settlement = await requireSettlement(tx, shown.id);
     const { document } = settlement;
     const content = contentOf(document);
-    const problem = signoffProblem(settlement);
-    if (problem) throw new Refusal(problem);
+    refuseIf(signoffProblem(settlement));
+    await checkNotReadOnly(tx, document);
     if (!sameValue(content, contentOf(shown))) throw new Refusal(t('documents.signoff.changed'));
     if (decision === 'approved' && !signature) {
       throw new Refusal(t('documents.signoff.signFirst'), { field: 'signature' });
     }
 
-    if (document.number) await markSent(tx, document);
+    await (document.number ? markSent : keepLook)(tx, document);
     const signoff = await tx.insert(
       'signoffs',
       {

@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import { readSettings } from '../branding/api';
 import { readSettlement } from '../payments/api';
 import { readProject } from '../projects/api';
-import { readDraft } from './drafts';
+import { evidenceOf, readDraft } from './drafts';
 
 const readNumbers = (reader, id) =>
   reader.first('select id, number, provisionalNumber from {documents} where id = ?', [id]);
@@ -55,7 +55,8 @@ export async function readDefaults(reader) {
   };
 }
 
-async function readNew(reader, { kind, projectId, clientId, evidenceIds, copyOf }) {
+async function readNew(reader, start) {
+  const { kind, projectId, clientId, copyOf } = start;
   const project = await readProject(reader, projectId);
   const original = copyOf && (await requireSettlement(reader, copyOf)).document;
   const document = {
@@ -63,7 +64,7 @@ async function readNew(reader, { kind, projectId, clientId, evidenceIds, copyOf 
     kind,
     projectId: project?.id ?? null,
     clientId: clientId ?? project?.clientId ?? null,
-    evidenceIds: evidenceIds ? evidenceIds.split(',') : [],
+    evidenceIds: evidenceOf(start) ?? [],
     lines: [{ id: reader.newId() }],
     ...(original && { ...contentOf(original), issueDate: reader.today() }),
   };
@@ -76,14 +77,6 @@ async function readNew(reader, { kind, projectId, clientId, evidenceIds, copyOf 
  * `evidenceIds` (joined by commas) and `copyOf` (the id of a document to start from).
  */
 export async function readForEditor(reader, start) {
-  const draft = await readDraft(reader, start);
-  if (start.id) {
-    const document = await readDocument(reader, start.id);
-    return document && { document, draft };
-  }
-  const document = await readNew(reader, start);
-  if (start.evidenceIds && draft?.evidenceIds) {
-    draft.evidenceIds = [...new Set([...draft.evidenceIds, ...document.evidenceIds])];
-  }
-  return { document, draft };
+  const document = await (start.id ? readDocument(reader, start.id) : readNew(reader, start));
+  return document && { document, draft: await readDraft(reader, start) };
 }

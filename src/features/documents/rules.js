@@ -1,9 +1,14 @@
 // What a document may hold, and what its settlement still allows. Each gives a sentence or null.
 import { LIMITS } from '#invoicing/limits.js';
 import { documentTotals } from '#invoicing/totals.js';
+import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
 
 export const DESCRIPTION_LENGTH = 2000;
+
+export function refuseIf(problem) {
+  if (problem) throw new Refusal(problem);
+}
 
 const tooLarge = (cents) => Math.abs(cents) > LIMITS.amount;
 

@@ -5,11 +5,7 @@ import { invoiceFits, readOnlyRefusal } from '../../shared/access/planLimits';
 import { nextNumber } from '../../shared/db/numbering';
 import { dropDraft } from './drafts';
 import { keepsClient, readDefaults, requireSettlement } from './read';
-import { contentProblem, editProblem } from './rules';
-
-function refuse(problem) {
-  if (problem) throw new Refusal(problem);
-}
+import { contentProblem, editProblem, refuseIf } from './rules';
 
 /** The refusal that a new document of this kind would meet, or null. */
 export async function roomRefusal(reader, kind) {
@@ -33,16 +29,25 @@ async function attachable(tx, evidenceIds) {
   return [...new Set(evidenceIds)].filter((id) => !deleted.some((row) => row.id === id));
 }
 
-export async function insertDocument(tx, values, wording) {
-  refuse(contentProblem(values));
+/** A draft can outlive the client or project that it names. */
+async function checkParties(tx, values) {
+  for (const [field, table] of Object.entries({ clientId: 'clients', projectId: 'projects' })) {
+    const party = await tx.get(table, values[field]);
+    if (party?.deletedAt)
+      throw new Refusal(t('documents.deletedParty', { name: party.name }), { field });
+  }
+}
+
+export async function insertDocument(tx, values) {
+  refuseIf(contentProblem(values));
   const numbers = await nextNumber(tx, values.kind);
-  return tx.insert('documents', { ...values, ...numbers, createdOn: tx.today() }, wording);
+  return tx.insert('documents', { ...values, ...numbers, createdOn: tx.today() });
 }
 
 async function updateDocument(tx, { id, ...changes }) {
   const settlement = await requireSettlement(tx, id);
   const edited = { ...settlement.document, ...changes };
-  refuse(editProblem(settlement) ?? contentProblem(edited));
+  refuseIf(editProblem(settlement) ?? contentProblem(edited));
   if (edited.clientId !== settlement.document.clientId && keepsClient(settlement)) {
     throw new Refusal(t('documents.locked.client'), { field: 'clientId' });
   }
@@ -56,6 +61,7 @@ async function updateDocument(tx, { id, ...changes }) {
  */
 export const saveDocument = (store, { signature, ...values }, start) =>
   store.write(async (tx) => {
+    await checkParties(tx, values);
     const fields = {
       ...values,
       ...(values.evidenceIds && { evidenceIds: await attachable(tx, values.evidenceIds) }),

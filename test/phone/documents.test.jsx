@@ -1,0 +1,85 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { listDocuments } from '../../src/features/documents/api';
+import { keepDraft, listDrafts } from '../../src/features/documents/drafts';
+import { STROKES, addEstimate } from '../support/documents';
+import { launchApp, press, type } from './support/app';
+
+async function sign(label) {
+  await press(`${label}: Tap to sign`);
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+  const points = STROKES[0].map(([x, y]) => ({ x, y }));
+  await act(async () => fireGestureHandler(gesture, points));
+  await press('Done');
+  await screen.findByRole('button', { name: `${label}: sign again` });
+}
+
+async function addItem(store) {
+  await store.write(async (tx) => {
+    const item = { sku: 'FELT-30', name: 'Roofing felt', unit: 'roll' };
+    const { id } = await tx.insert('inventory_items', item);
+    await tx.insert('inventory_prices', { id, unitPrice: '40.01' });
+  });
+}
+
+test('an unfinished invoice is completed, signed and shared as a PDF', async () => {
+  const store = await launchApp({
+    async prepare(store) {
+      await addItem(store);
+      await keepDraft(store, { kind: 'invoice' }, { notes: 'Gate code 4471' });
+    },
+  });
+  await press('Money', 'tab');
+  await press(/Unfinished invoice/);
+  await press(/^Client:/);
+  await press('New client');
+  await type('Client name', 'Dana Reyes');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Client: Dana Reyes' });
+
+  await press('Add from inventory');
+  await press(/Roofing felt/, 'radio');
+  await type('Quantity', '2,5');
+  await press('Add line');
+  await type('Description', 'Labor');
+  await type('Unit price', '$1,024.10');
+  await act(async () => fireEvent(screen.getByLabelText('Taxable'), 'valueChange', false));
+  await press('Move line up');
+  await type('Tax rate', '10');
+  expect(await screen.findAllByText('$1,134.13')).toHaveLength(2);
+  await sign('Your signature');
+  await press('Save');
+
+  await screen.findByRole('heading', { name: 'INV-0001' });
+  await press('Preview');
+  await press('Share PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [[{ html }]] = printToFileAsync.mock.calls;
+  expect(html).toMatch(/Labor.*Roofing felt \(roll\).*\$1,134\.13/s);
+  expect(html).toContain('Gate code 4471');
+  expect(html).toContain('data:image/svg+xml');
+  expect(await listDocuments(store, { limit: 9 })).toMatchObject([
+    { status: 'sent', total: 113413 },
+  ]);
+  expect(await listDrafts(store)).toEqual([]);
+});
+
+test('the client approves an estimate on the phone, and it becomes an invoice', async () => {
+  const store = await launchApp({ prepare: addEstimate });
+  await press('Money', 'tab');
+  await press('Estimates', 'radio');
+  await press(/EST-0001/);
+  await press('Client signs in person');
+  await type('Your name', 'Dana Reyes');
+  await sign('Signature');
+  await press('Approve estimate');
+  await press('Convert to invoice');
+
+  await screen.findByRole('heading', { name: 'INV-0001' });
+  expect(await listDocuments(store, { kind: 'estimate', limit: 9 })).toMatchObject([
+    { status: 'approved', converted: 1 },
+  ]);
+});
