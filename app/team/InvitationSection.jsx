@@ -31,7 +31,7 @@ export default function InvitationSection({ member }) {
           message={member.mailProblem}
         />
       )}
-      <Section title={t('team.invitation.title')}>
+      <Section title={t('team.join.code')}>
         {open && (
           <Stack gap="xs" align="center" style={styles.ticket}>
             <Text selectable variant="large" style={styles.code}>

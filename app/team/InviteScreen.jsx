@@ -47,6 +47,7 @@ export default function InviteScreen({ route: { params } }) {
           required
           name="people"
           kind="long"
+          rows={6}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}

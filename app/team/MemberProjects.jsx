@@ -4,15 +4,20 @@ import { Pill, Row, Section } from '../../components/ui';
 import { setAssignments } from '../../src/features/team/assignments';
 import { useAssignedProjects } from '../../src/features/team/queries';
 import { t } from '../../src/i18n';
+import { ROWS_PER_PAGE } from '../../src/shared/query/hooks';
 import { useStore } from '../../src/shared/query/storeContext';
 import { projectPill } from '../projects/projectStatus';
 import ProjectsSheet from './ProjectsSheet';
 import { toggled } from './toggled';
 
+// A long-serving worker has hundreds, and the actions come after them.
+const AT_FIRST = 6;
+
 export default function MemberProjects({ memberId }) {
   const navigation = useNavigation();
   const store = useStore();
   const [picking, setPicking] = useState(false);
+  const [shown, setShown] = useState(AT_FIRST);
   const { data: projects } = useAssignedProjects(memberId);
   if (!projects) return null;
 
@@ -31,7 +36,7 @@ export default function MemberProjects({ memberId }) {
           title={t('team.member.assign')}
           onPress={() => setPicking(true)}
         />
-        {projects.map(({ id, name, siteAddress, status }) => (
+        {projects.slice(0, shown).map(({ id, name, siteAddress, status }) => (
           <Row
             key={id}
             title={name}
@@ -40,6 +45,14 @@ export default function MemberProjects({ memberId }) {
             onPress={() => navigation.navigate('Project', { id })}
           />
         ))}
+        {projects.length > shown && (
+          <Row
+            icon="chevron-down"
+            color="link"
+            title={t('clients.moreProjects')}
+            onPress={() => setShown(shown + ROWS_PER_PAGE)}
+          />
+        )}
       </Section>
       {picking && <ProjectsSheet value={ids} onPick={assign} onClose={() => setPicking(false)} />}
     </>

@@ -24,7 +24,7 @@ function Member({ member }) {
   const { id, name, email, role, status, joinedAt, lastSyncAt, readOnly } = member;
   const current = status !== 'removed';
   return (
-    <Screen title={t('team.one')}>
+    <Screen title={t(status === 'invited' ? 'team.invitation.title' : 'team.one')}>
       <Card padded>
         <Stack row gap="lg">
           <Avatar name={nameOf(member)} size={56} />

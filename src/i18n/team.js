@@ -100,7 +100,7 @@ export const team = {
   },
   access: {
     title: 'Project access',
-    hint: 'Who sees which project, all on one screen',
+    hint: 'Who sees which project',
     cell: '%{name} on %{project}',
     range: 'Field workers %{first}–%{last} of %{total}',
     earlier: 'Earlier field workers',
