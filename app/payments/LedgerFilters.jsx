@@ -1,17 +1,13 @@
-import { Card, Chips, Notice, SearchBox, ValueRow } from '../../components/ui';
-import { useLedgerTotals } from '../../src/features/payments/queries';
+import { Chips, Notice, SearchBox } from '../../components/ui';
 import { t } from '../../src/i18n';
-import { useFormat } from '../../src/shared/format/useFormat';
 import { methodChoices } from './fields/methods';
-import FigureRow from './FigureRow';
+import LedgerTotals from './LedgerTotals';
 import PeriodChips from './PeriodChips';
 
 const METHODS = [{ value: null, label: t('payments.ledger.allMethods') }, ...methodChoices];
 
 /** The ledger's search, period and method, and the totals of what they match. */
 export default function LedgerFilters({ filter, flaggedCount, onChange }) {
-  const { money } = useFormat();
-  const { data: totals } = useLedgerTotals(filter);
   const { search, period, method, flagged } = filter;
   const setter = (name) => (value) => onChange({ ...filter, [name]: value });
   return (
@@ -34,21 +30,7 @@ export default function LedgerFilters({ filter, flaggedCount, onChange }) {
         onChange={setter('method')}
       />
       <SearchBox label={t('payments.ledger.search')} value={search} onChange={setter('search')} />
-      {totals && (
-        <Card>
-          <ValueRow
-            strong
-            label={t('payments.ledger.received')}
-            value={money(totals[method ?? 'received'])}
-          />
-          {!method && (
-            <FigureRow
-              small
-              figures={methodChoices.map(({ value, label }) => ({ label, cents: totals[value] }))}
-            />
-          )}
-        </Card>
-      )}
+      <LedgerTotals filter={filter} />
     </>
   );
 }

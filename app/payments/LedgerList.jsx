@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { entryLabel } from '#invoicing/ledger/labels.js';
-import { ButtonPair, ListCard, ListColumns, PagedList } from '../../components/ui';
-import { shareContent } from '../../lib/share';
-import { ledgerCsv } from '../../src/features/payments/csv';
+import { ListCard, ListColumns, PagedList } from '../../components/ui';
 import { useLedgerPages, useLedgerState } from '../../src/features/payments/queries';
 import { t } from '../../src/i18n';
-import { toast } from '../../src/shared/feedback/feedback';
 import { useFormat } from '../../src/shared/format/useFormat';
-import { useStore } from '../../src/shared/query/storeContext';
 import { entryPill } from './entry/entryLook';
 import EntrySheet from './entry/EntrySheet';
 import LedgerFilters from './LedgerFilters';
@@ -17,7 +13,6 @@ const EVERYTHING = { search: '', period: 'all', method: null };
 
 /** Every entry of every client, newest first, under the Money tab's `header`. */
 export default function LedgerList({ header }) {
-  const store = useStore();
   const navigation = useNavigation();
   const { money, day } = useFormat();
   const [chosen, setChosen] = useState({});
@@ -25,11 +20,6 @@ export default function LedgerList({ header }) {
   const { used, flagged } = useLedgerState().data ?? {};
   const filter = { ...EVERYTHING, ...chosen, flagged: Boolean(chosen.flagged && flagged) };
   const entries = useLedgerPages(filter);
-
-  async function exportCsv() {
-    const outcome = await shareContent(await ledgerCsv(store, filter));
-    if (outcome === 'downloaded') toast(t('payments.ledger.exported'));
-  }
 
   const record = {
     title: t('payments.record'),
@@ -51,13 +41,7 @@ export default function LedgerList({ header }) {
     <>
       {header}
       {Boolean(used) && (
-        <>
-          <ButtonPair
-            cancel={{ title: t('payments.ledger.export'), onPress: exportCsv }}
-            action={record}
-          />
-          <LedgerFilters filter={filter} flaggedCount={flagged} onChange={setChosen} />
-        </>
+        <LedgerFilters filter={filter} flaggedCount={flagged} onChange={setChosen} />
       )}
       {entries.data?.length > 0 && (
         <ListColumns
@@ -77,6 +61,7 @@ export default function LedgerList({ header }) {
         query={entries}
         header={top}
         empty={empty}
+        action={used ? record : null}
         filtered={Boolean(filter.search)}
         renderRow={(entry) => (
           <ListCard

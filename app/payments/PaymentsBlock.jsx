@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Card, Loaded, Notice, Row, Section } from '../../components/ui';
+import { Button, Card, Loaded, Notice, Row, Section } from '../../components/ui';
 import { waiveLateFee } from '../../src/features/payments/api';
 import { useTarget } from '../../src/features/payments/queries';
 import { t } from '../../src/i18n';
@@ -39,13 +39,27 @@ function Block({ credit, settlement }) {
   }
 
   const action = (icon, name, onPress, value) => (
-    <Row color="link" title={t(`payments.${name}`)} {...{ icon, onPress, value }} />
+    <Row key={name} color="link" title={t(`payments.${name}`)} {...{ icon, onPress, value }} />
   );
   const record = () => navigation.navigate('RecordPayment', { documentId: document.id });
+  const actions = [
+    payable && !isInvoice && action('plus', 'recordDeposit', record),
+    payable &&
+      credit &&
+      action('shuffle', 'applyCredit.title', () => setSheet('credit'), money(credit)),
+    fee && action('clock', 'fee.waive', waive),
+    settlement.owing && action('slash', 'writeOff.title', () => setSheet('writeOff')),
+  ].filter(Boolean);
   const close = () => setSheet(null);
   return (
     <Section bare title={t(isInvoice ? 'payments.title' : 'payments.block.deposit')}>
-      {live && (isInvoice || paid + deposit > 0) && <Progress settlement={settlement} />}
+      {live && (isInvoice || paid + deposit > 0) && (
+        <Progress settlement={settlement}>
+          {payable && isInvoice && (
+            <Button variant="success" icon="plus" title={t('payments.record')} onPress={record} />
+          )}
+        </Progress>
+      )}
       {pendingLateFee > 0 && (
         <Notice
           tone="warning"
@@ -54,16 +68,7 @@ function Block({ credit, settlement }) {
         />
       )}
       <Timeline lines={timeline} />
-      {(payable || fee > 0) && (
-        <Card>
-          {payable && action('plus', isInvoice ? 'record' : 'recordDeposit', record)}
-          {payable &&
-            credit > 0 &&
-            action('shuffle', 'applyCredit.title', () => setSheet('credit'), money(credit))}
-          {fee > 0 && action('clock', 'fee.waive', waive)}
-          {settlement.owing && action('slash', 'writeOff.title', () => setSheet('writeOff'))}
-        </Card>
-      )}
+      {actions.length > 0 && <Card>{actions}</Card>}
       {sheet === 'credit' && (
         <ApplyCreditSheet credit={credit} targets={[settlement]} onClose={close} />
       )}

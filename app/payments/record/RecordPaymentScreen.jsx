@@ -75,7 +75,7 @@ function PaymentForm({ title, start }) {
           ) : (
             <ClientField required name="clientId" onPicked={followClient} />
           )}
-          <AmountField />
+          <AmountField large />
           {entry && <TextField required name="why" label={t('payments.correct.why')} />}
         </Card>
         {account && <QuickAmounts account={account} targets={targets} />}

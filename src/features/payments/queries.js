@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
 import { useStore } from '../../shared/query/storeContext';
-import { readAccount, readEntry, readSettlement, readTarget } from './accounts';
+import { readAccount, readEntry, readTarget } from './accounts';
 import { listLedger, readLedgerState, readLedgerTotals, readMoneySummary } from './ledger';
 import { receiptPaper } from './receipt';
 import { readPaymentStart } from './record';
@@ -10,8 +10,6 @@ import { statementPaper } from './statement';
 const KEEP = { placeholderData: keepPreviousData };
 // An account is large and holds a Map, so it is replaced whole and not compared.
 const WHOLE = { structuralSharing: false };
-
-export const useSettlement = (id) => useLocalQuery('settlement', id, readSettlement, WHOLE);
 
 export const useTarget = (documentId) => useLocalQuery('target', documentId, readTarget, WHOLE);
 

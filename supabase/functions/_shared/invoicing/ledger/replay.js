@@ -69,8 +69,8 @@ function linesOf(step, own, was, now) {
     : moved;
 }
 
-/** Writes the book's changes to its timeline, and returns what they mean for the reports. */
-function post(book, step, own) {
+/** Writes the book's changes to its timeline, and adds them to the day's `sums`. */
+function post(book, step, own, sums) {
   const was = book.posted;
   const now = {
     charged: chargedOn(book),
@@ -88,9 +88,9 @@ function post(book, step, own) {
     book.timeline.push(Object.assign(line, { day: line.entry?.day ?? step.day, label, balance }));
   }
 
-  if (!book.isInvoice) return { revenue: 0, tax: 0, deposits: after - before };
-  const tax = after === before ? 0 : taxIn(book, after) - taxIn(book, before);
-  return { revenue: after - before - tax, tax, deposits: 0 };
+  const tax = book.isInvoice ? taxIn(book, after) - taxIn(book, before) : 0;
+  sums.tax += tax;
+  sums[book.isInvoice ? 'revenue' : 'deposits'] += after - before - tax;
 }
 
 export function replay(facts, steps) {
@@ -128,12 +128,9 @@ export function replay(facts, steps) {
     sums.excess += Math.max(0, -left) - Math.max(0, -free);
     free = left;
 
-    for (const touched of new Set([book, ...claims.map((claim) => claim.book)])) {
-      if (!touched) continue;
-      const { revenue, tax, deposits } = post(touched, step, touched === book);
-      sums.revenue += revenue;
-      sums.tax += tax;
-      sums.deposits += deposits;
+    if (book) post(book, step, true, sums);
+    for (const claim of claims) {
+      if (claim.book.credit !== claim.book.posted.credit) post(claim.book, step, false, sums);
     }
   }
 

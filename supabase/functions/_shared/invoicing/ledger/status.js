@@ -45,7 +45,7 @@ function statusOf({ document, signoff, sent, viewed, closing }, outcome) {
 
 export function settlementOf(facts, outcome, invoice, today) {
   const { document, totals, signoff, feeEvent, waiver } = facts;
-  const { paid, balance, lateFee, timeline } = outcome;
+  const { paid, credited, writtenOff, balance, surplus, lateFee, timeline } = outcome;
   const status = statusOf(facts, outcome);
   const isInvoice = document.kind === 'invoice';
   const dueDate = isInvoice ? dueDateOf(document.issueDate, document.termsDays) : null;
@@ -53,7 +53,6 @@ export function settlementOf(facts, outcome, invoice, today) {
   const overdue = owing && today > dueDate;
   const feeAhead = overdue && !feeEvent && !waiver;
   return {
-    ...outcome,
     document,
     number: numberOf(document),
     signoff,
@@ -63,10 +62,17 @@ export function settlementOf(facts, outcome, invoice, today) {
     overdue,
     totals,
     total: totals.total + lateFee,
+    paid,
+    credited,
+    writtenOff,
+    balance,
+    surplus,
+    lateFee,
     pendingLateFee: feeAhead ? percentOf(balance, document.lateFeePercent) : 0,
     lateFeeWaived: Boolean(waiver),
     deposit: totals.deposit,
     depositDue: invoice ? 0 : Math.max(0, Math.min(totals.deposit - paid, balance)),
+    timeline,
     payments: timeline.filter((line) => line.amount && !line.event),
     invoiceId: invoice?.id ?? null,
     editable: !signoff && (UNANSWERED.includes(status) || status === 'partially_paid'),
