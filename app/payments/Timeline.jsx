@@ -16,7 +16,7 @@ function Figures({ amount, struck, balance, entry }) {
       <Text
         figures
         weight="semibold"
-        color={struck || !amount ? 'secondary' : amount > 0 ? 'success' : 'text'}
+        color={!amount || entry?.reversalId ? 'secondary' : amount > 0 ? 'success' : 'text'}
         style={struck ? styles.struck : null}
       >
         {money(struck || amount)}

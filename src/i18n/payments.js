@@ -82,7 +82,7 @@ export const payments = {
     refunded: 'Refunded',
     alsoWrittenOff: 'Written off',
     recorded: 'Recorded',
-    by: '%{who}, %{when}',
+    by: '%{when} · %{who}',
     reviewed: 'Mark as reviewed',
     reviewedToast: 'Marked as reviewed',
   },

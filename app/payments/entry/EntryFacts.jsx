@@ -1,28 +1,11 @@
-import { Image } from 'expo-image';
 import { kindLabel, methodLabel } from '#invoicing/ledger/labels.js';
 import { sumOf } from '#invoicing/ledger/order.js';
-import { Card, Notice, ValueRow } from '../../../components/ui';
+import { Card, ValueRow } from '../../../components/ui';
 import { holderOf } from '../../../src/features/payments/accounts';
 import { t } from '../../../src/i18n';
-import { messageOf } from '../../../src/shared/feedback/feedback';
 import { useFormat } from '../../../src/shared/format/useFormat';
-import { useFileUri } from '../../../src/shared/media/useFileUri';
 
-function CheckPhoto({ photo: { id, width, height } }) {
-  const { uri, error } = useFileUri(id);
-  if (error) return <Notice tone="neutral" icon="image" message={messageOf(error)} />;
-  return (
-    <Card>
-      <Image
-        source={uri}
-        accessibilityLabel={t('payments.detail.photo')}
-        style={{ width: '100%', aspectRatio: width / height }}
-      />
-    </Card>
-  );
-}
-
-export default function EntryFacts({ account, entry, reversal, authors, photo }) {
+export default function EntryFacts({ account, entry, reversal, authors }) {
   const { money, moment } = useFormat();
   const { kind, amount, method, reference, detail, parts, refunded } = entry;
   const signed = ({ createdBy, createdAt }) =>
@@ -49,22 +32,19 @@ export default function EntryFacts({ account, entry, reversal, authors, photo })
     ['entry.recorded', signed(entry), true],
   ];
   return (
-    <>
-      <Card>
-        {facts
-          .filter(([, value]) => value)
-          .map(([name, value, stacked]) => (
-            <ValueRow key={name} label={t(`payments.${name}`)} value={value} stacked={stacked} />
-          ))}
-        {reversal && (
-          <ValueRow
-            stacked
-            label={kindLabel(reversal)}
-            value={[reversal.note, signed(reversal)].filter(Boolean).join('\n')}
-          />
-        )}
-      </Card>
-      {photo && <CheckPhoto photo={photo} />}
-    </>
+    <Card>
+      {facts
+        .filter(([, value]) => value)
+        .map(([name, value, stacked]) => (
+          <ValueRow key={name} label={t(`payments.${name}`)} value={value} stacked={stacked} />
+        ))}
+      {reversal && (
+        <ValueRow
+          stacked
+          label={kindLabel(reversal)}
+          value={[reversal.note, signed(reversal)].filter(Boolean).join('\n')}
+        />
+      )}
+    </Card>
   );
 }

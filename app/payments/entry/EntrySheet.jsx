@@ -3,6 +3,7 @@ import { Loaded, Notice, Pill, Sheet, Stack, Text } from '../../../components/ui
 import { useEntry } from '../../../src/features/payments/queries';
 import { t } from '../../../src/i18n';
 import { useFormat } from '../../../src/shared/format/useFormat';
+import CheckPhoto from './CheckPhoto';
 import EntryActions from './EntryActions';
 import EntryFacts from './EntryFacts';
 import { entryPill } from './entryLook';
@@ -30,6 +31,7 @@ export default function EntrySheet({ id, onClose }) {
             {entry.flag && <Notice tone="warning" message={t(`payments.flag.${entry.flag}`)} />}
             <EntryFacts {...found} />
             <EntryActions {...found} onClose={onClose} />
+            {found.photo && <CheckPhoto photo={found.photo} />}
           </>
         )}
       </Loaded>

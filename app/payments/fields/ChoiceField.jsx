@@ -4,10 +4,13 @@ import { Segments, Stack, Text } from '../../../components/ui';
 /** The form's field `name`, one of a few `options` that are all in view. */
 export default function ChoiceField({ name, label, options }) {
   const { field, fieldState } = useController({ name });
-  const { value, onChange } = field;
+  function choose(value) {
+    field.onChange(value);
+    field.onBlur();
+  }
   return (
     <Stack gap="sm">
-      <Segments {...{ label, options, value, onChange }} />
+      <Segments label={label} options={options} value={field.value} onChange={choose} />
       {fieldState.error && (
         <Text role="alert" variant="small" color="danger">
           {fieldState.error.message}

@@ -46,8 +46,8 @@ function PaymentForm({ title, start }) {
 
   async function followClient(id) {
     form.setValue('mode', 'oldest');
-    if (form.getFieldState('method').isDirty) return;
-    form.setValue('method', lastMethod(await readAccount(store, id)));
+    const method = lastMethod(await readAccount(store, id));
+    if (!form.getFieldState('method').isTouched) form.setValue('method', method);
   }
 
   const footer = (submit) => (

@@ -90,6 +90,9 @@ export async function readEntry(reader, id) {
     reversal,
     client: await reader.get('clients', account.clientId),
     photo: await reader.get('files', entry.detail?.photoFileId),
-    authors: Object.fromEntries(members.map((member) => [member.id, member.name])),
+    authors: {
+      ...Object.fromEntries(members.map((member) => [member.id, member.name])),
+      [reader.memberId]: t('common.you'),
+    },
   };
 }
