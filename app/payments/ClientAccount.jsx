@@ -74,7 +74,7 @@ function Account({ account }) {
       </Section>
       {lines.length > 0 && (
         <Section bare title={t('payments.title')}>
-          <Timeline lines={lines} />
+          <Timeline lines={lines} latest={3} />
         </Section>
       )}
     </>

@@ -6,8 +6,6 @@ import { useFormat } from '../../src/shared/format/useFormat';
 import { entryPill, iconOf } from './entry/entryLook';
 import EntrySheet from './entry/EntrySheet';
 
-const LATEST = 6;
-
 function Figures({ amount, struck, balance, entry }) {
   const { money } = useFormat();
   const pill = entry && entryPill(entry);
@@ -31,13 +29,13 @@ function Figures({ amount, struck, balance, entry }) {
   );
 }
 
-/** A card of `lines`, oldest first, as a settlement's timeline has them. Each opens its entry. */
-export default function Timeline({ lines }) {
+/** A card of the `latest` of `lines`, which are as a settlement's timeline has them. Each opens its entry. */
+export default function Timeline({ lines, latest = 6 }) {
   const { day } = useFormat();
   const [openId, setOpenId] = useState(null);
   const [whole, setWhole] = useState(false);
   if (!lines.length) return null;
-  const count = whole ? 0 : Math.max(0, lines.length - LATEST);
+  const count = whole ? 0 : Math.max(0, lines.length - latest);
   return (
     <>
       <Card>

@@ -34,6 +34,7 @@ export const payments = {
     depositDue: 'Deposit %{amount}',
     applyTo: 'Apply to',
     owes: '%{amount} open · %{day}',
+    draft: '%{amount} · draft of %{day}',
     split: 'Split across invoices',
     adjust: 'Adjust amounts',
     automatic: 'Pay oldest first',

@@ -234,7 +234,7 @@ test('all that happens to real payments, offline, agrees to the cent @payments @
     await button(page, 'Statement').click();
     const statement = await sharedPdf(page, 'statement');
     const lines = [
-      'Visa ending 4242 $500.00',
+      'Visa ending 4242 INV-0002 $500.00',
       'Invoiced $1,659.00',
       'Received -$1,029.75',
       'Written off -$20.75',

@@ -34,8 +34,11 @@ export default function SplitSection({ account, targets }) {
   if (!targets.length)
     return !account.excess && <Notice message={t('payments.form.nothingOpen')} />;
 
-  const describe = ({ document, balance }) =>
-    t('payments.form.owes', { amount: format.money(balance), day: format.day(document.issueDate) });
+  const describe = ({ document, status, balance }) =>
+    t(status === 'draft' ? 'payments.form.draft' : 'payments.form.owes', {
+      amount: format.money(balance),
+      day: format.day(document.issueDate),
+    });
 
   if (mode === 'manual') {
     return (

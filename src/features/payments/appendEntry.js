@@ -78,7 +78,9 @@ const aimedAt = ({ id, amount, parts }) => ({ targetId: id, parts: [{ amount }],
 
 /** One row reverses a whole entry, however many documents it was on. */
 export function appendReversal(tx, account, entry, { reason, paidOn, note }, action) {
-  const { method, reference, day } = entry;
+  const { method, reference } = entry;
+  // An entry made in a time zone ahead of this one may be dated tomorrow.
+  const [day] = [entry.day, tx.today()].sort();
   const values = { reason, note, method, reference, paidOn: reason === 'mistake' ? day : paidOn };
   return appendEntry(tx, account, { kind: 'reversal', ...aimedAt(entry), ...values }, action);
 }

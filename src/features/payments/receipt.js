@@ -1,4 +1,4 @@
-import { entryLabel, kindLabel, methodLabel } from '#invoicing/ledger/labels.js';
+import { kindLabel, methodLabel } from '#invoicing/ledger/labels.js';
 import { paperOf } from '#invoicing/paper/page.js';
 import { formatsOf, letterhead, notice, parties, table, totals } from '#invoicing/paper/parts.js';
 import { t } from '../../i18n';
@@ -56,7 +56,6 @@ export async function receiptPaper(store, id) {
       figure: {
         label: word('received', 'refunded'),
         value: money(amount),
-        detail: entryLabel(entry),
         seal: reversal && { text: word('reversed'), tone: 'bad' },
       },
     }),

@@ -41,7 +41,7 @@ test.each([
   [{ search: 'lucja' }, 6],
   [{ search: '$1,024.10' }, 2],
   [{ search: 'inv-0001 thanks' }, 1],
-  [{ search: '0042', period: 'month' }, 1],
+  [{ search: 'check 0042', period: 'month' }, 1],
   [{ period: 'lastMonth' }, 1],
   [{ period: 'lastYear' }, 0],
   [{ period: 'today', method: 'bank_transfer' }, 3],

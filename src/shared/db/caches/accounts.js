@@ -1,5 +1,6 @@
 // Settles again each client that the triggers have marked stale, and stores what lists and reports
 // read: the settled columns of {documents}, {ledger} and {money_days}.
+import { entryLabel } from '#invoicing/ledger/labels.js';
 import { settleAccount } from '#invoicing/ledger/settle.js';
 import { centsToDecimal } from '#invoicing/money.js';
 import { foldText } from '../search';
@@ -64,7 +65,7 @@ function storeDocuments(tx, accounts) {
 function ledgerRow(account, entry) {
   const { id, clientId, day, createdAt, method, amount, cash, state, flag, detail } = entry;
   const numbers = numbersOf(account, entry.parts);
-  const words = [entry.reference, entry.note, detail?.bank, detail?.brand, detail?.lastFour];
+  const words = [entryLabel(entry), entry.reference, entry.note, detail?.bank];
   const searchText = foldText(
     [numbers, centsToDecimal(amount), ...words].filter(Boolean).join('\n'),
   );

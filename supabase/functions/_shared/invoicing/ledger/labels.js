@@ -49,6 +49,7 @@ export function methodLabel({ method, reference, detail }) {
 /** One line that names an entry. */
 export function entryLabel(entry) {
   const { kind, reason, method, reference } = entry;
+  if (!method) return kindLabel(entry);
   if (kind === 'payment') return methodLabel(entry);
   if (kind === 'refund') return `Refund by ${METHOD_LABELS[method].toLowerCase()}`;
   const numbered = reason === 'bounced' && method === 'check' && reference;

@@ -31,7 +31,7 @@ const moneyLines = (entries) =>
     .filter(({ cash, state, reason }) => cash && state !== 'mistake' && reason !== 'mistake')
     .map((entry) => ({
       day: entry.day,
-      at: entry.createdAt,
+      at: entry.placedAt,
       group: 'received',
       label: entryLabel(entry),
       change: -entry.cash,
@@ -47,7 +47,7 @@ export function statementOf({ settlements, entries }, from, to) {
   const invoices = [...settlements.values()].sort((a, b) =>
     compare(a.document.createdAt, b.document.createdAt),
   );
-  const all = [...invoices.flatMap(invoiceLines), ...moneyLines(entries)]
+  const all = [...moneyLines(entries), ...invoices.flatMap(invoiceLines)]
     .map((line, index) => ({ ...line, index }))
     .sort((a, b) => compare(a.day, b.day) || compare(a.at, b.at) || a.index - b.index);
 
