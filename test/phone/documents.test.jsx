@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { listDocuments } from '../../src/features/documents/api';
-import { keepDraft, listDrafts } from '../../src/features/documents/drafts';
+import { keepDraft, listDrafts, readDraft } from '../../src/features/documents/drafts';
 import { STROKES, addEstimate } from '../support/documents';
 import { launchApp, press, type } from './support/app';
 
@@ -48,6 +48,10 @@ test('an unfinished invoice is completed, signed and shared as a PDF', async () 
   await type('Unit price', '$1,024.10');
   await act(async () => fireEvent(screen.getByLabelText('Taxable'), 'valueChange', false));
   await press('Move line up');
+  expect((await readDraft(store, { kind: 'invoice' })).lines).toMatchObject([
+    { description: 'Labor', unitPrice: '$1,024.10', taxable: false },
+    { quantity: '2,5', inventoryItemId: expect.any(String) },
+  ]);
   await type('Tax rate', '10');
   expect(await screen.findAllByText('$1,134.13')).toHaveLength(2);
   await sign('Your signature');
