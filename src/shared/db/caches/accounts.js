@@ -4,13 +4,12 @@ import { entryLabel } from '#invoicing/ledger/labels.js';
 import { settleAccount } from '#invoicing/ledger/settle.js';
 import { centsToDecimal } from '#invoicing/money.js';
 import { foldText } from '../search';
-import { DAY_SUMS, settledColumns } from '../tables/payments';
+import { DAY_SUMS, SETTLED_FROM, settledColumns } from '../tables/payments';
 import { AMONG, numbersOf, readAccountRows } from './accountRows';
 
 const CLIENTS_AT_ONCE = 100;
 const SETTLED = Object.keys(settledColumns);
-const DOCUMENT_COLUMNS = `id, kind, clientId, number, provisionalNumber, createdOn, deletedAt, issueDate,
-  termsDays, taxRate, lines, sourceEstimateId, ${SETTLED}`;
+const DOCUMENT_COLUMNS = `id, ${SETTLED_FROM}, ${SETTLED}`;
 
 const fields = (count, from = 0) =>
   Array.from({ length: count }, (_, at) => `value ->> ${from + at}`);

@@ -13,3 +13,6 @@ export const deferCaches = (tx) => deferred.add(tx);
 export async function refreshCaches(tx) {
   if (!deferred.has(tx)) await refreshAccounts(tx);
 }
+
+/** Settles what `deferCaches` left. */
+export const settleDeferred = (store) => store.transaction(() => undefined);

@@ -10,6 +10,10 @@ export const settledColumns = {
   balance: cents,
 };
 
+/** The columns of a document that the caches depend on. */
+export const SETTLED_FROM = `kind, clientId, number, provisionalNumber, createdOn, deletedAt,
+  issueDate, termsDays, taxRate, lines, sourceEstimateId`;
+
 /**
  * The columns of {money_days}, which has one row for each `day` on which any is not zero:
  *
@@ -32,14 +36,16 @@ export const DAY_SUMS = [
 
 const ownClient = (row) => `values (${row}.clientId)`;
 const documentsClient = (row) => `select clientId from {documents} where id = ${row}.documentId`;
-const CHANGED_ROWS = { insert: ['new'], update: ['old', 'new'], delete: ['old'] };
 
-const staleTriggers = (table, clientOf) =>
-  Object.entries(CHANGED_ROWS).map(
-    ([change, rows]) =>
-      `create trigger if not exists {${table}_${change}_stale} after ${change} on {${table}} begin
-         ${rows.map((row) => `insert into {stale_accounts} ${clientOf(row)};`).join(' ')}
-       end`,
+const staleTriggers = (table, clientOf, update = 'update') =>
+  [
+    ['insert', 'new'],
+    [update, 'old', 'new'],
+    ['delete', 'old'],
+  ].map(
+    ([change, ...rows]) =>
+      `create trigger if not exists {${table}_stale_${rows.join('_')}} after ${change} on {${table}}
+       begin ${rows.map((row) => `insert into {stale_accounts} ${clientOf(row)};`).join(' ')} end`,
   );
 
 export const paymentTables = {
@@ -75,7 +81,7 @@ export const paymentTables = {
   stale_accounts: {
     sql: [
       'create table if not exists {stale_accounts} (clientId text)',
-      ...staleTriggers('documents', ownClient),
+      ...staleTriggers('documents', ownClient, `update of ${SETTLED_FROM}`),
       ...staleTriggers('payments', ownClient),
       ...staleTriggers('document_events', documentsClient),
       ...staleTriggers('signoffs', documentsClient),

@@ -10,6 +10,7 @@ const bookOf = ({ document, totals }) => ({
   isInvoice: document.kind === 'invoice',
   work: Math.max(0, totals.total),
   tax: totals.tax,
+  taxPaid: 0,
   closed: false,
   fee: 0,
   money: 0,
@@ -88,7 +89,8 @@ function post(book, step, own, sums) {
     book.timeline.push(Object.assign(line, { day: line.entry?.day ?? step.day, label, balance }));
   }
 
-  const tax = book.isInvoice ? taxIn(book, after) - taxIn(book, before) : 0;
+  const tax = book.isInvoice ? taxIn(book, after) - book.taxPaid : 0;
+  book.taxPaid += tax;
   sums.tax += tax;
   sums[book.isInvoice ? 'revenue' : 'deposits'] += after - before - tax;
 }
