@@ -8,7 +8,7 @@ const foldOf = (index) => Math.floor(index / PER_FOLD);
 
 /**
  * The rows of a card of `lines`. A long document shows them in folds, which keeps it quick to draw
- * and what follows it within reach. The fold of the line `current` opens by itself.
+ * and what follows it within reach. The line `current` opens its fold, and never hides.
  */
 export function useFoldedLines(lines, renderLine, current = null) {
   const [shown, setShown] = useState({ current, folds: { [foldOf(current ?? 0)]: true } });
@@ -34,6 +34,9 @@ export function useFoldedLines(lines, renderLine, current = null) {
         onPress={() => setFold(fold, !open)}
       />
     );
-    return [heading, ...(open ? within.map((line, index) => renderLine(line, first + index)) : [])];
+    const rows = within.map(
+      (line, at) => (open || first + at === current) && renderLine(line, first + at),
+    );
+    return [heading, ...rows];
   }).flat();
 }

@@ -3,9 +3,12 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { saveClient } from '../../src/features/clients/api';
 import { listDocuments } from '../../src/features/documents/api';
 import { keepDraft, listDrafts, readDraft } from '../../src/features/documents/drafts';
+import { saveProject } from '../../src/features/projects/api';
 import { STROKES, addEstimate } from '../support/documents';
+import { addPhoto } from '../support/evidence';
 import { launchApp, press, type } from './support/app';
 
 async function sign(label) {
@@ -25,19 +28,19 @@ async function addItem(store) {
   });
 }
 
-test('an unfinished invoice is completed, signed and shared as a PDF', async () => {
+test('an unfinished invoice is given a photo, signed and shared as a PDF', async () => {
   const store = await launchApp({
     async prepare(store) {
+      const { id: clientId } = await saveClient(store, { name: 'Dana Reyes' });
+      await addPhoto(store, (await saveProject(store, { name: 'Hail damage', clientId })).id);
       await addItem(store);
       await keepDraft(store, { kind: 'invoice' }, { notes: 'Gate code 4471' });
     },
   });
   await press('Money', 'tab');
   await press(/Unfinished invoice/);
-  await press(/^Client:/);
-  await press('New client');
-  await type('Client name', 'Dana Reyes');
-  await press('Save');
+  await press(/^Project:/);
+  await press(/Hail damage/, 'radio');
   await screen.findByRole('button', { name: 'Client: Dana Reyes' });
 
   await press('Add from inventory');
@@ -54,6 +57,10 @@ test('an unfinished invoice is completed, signed and shared as a PDF', async () 
   ]);
   await type('Tax rate', '10');
   expect(await screen.findAllByText('$1,134.13')).toHaveLength(2);
+  await press('Attach evidence');
+  await press(/^Photo/, 'checkbox');
+  await press('Done');
+  await screen.findByRole('button', { name: /^Remove: Photo/ });
   await sign('Your signature');
   await press('Save');
 
@@ -65,6 +72,7 @@ test('an unfinished invoice is completed, signed and shared as a PDF', async () 
   expect(html).toMatch(/Labor.*Roofing felt \(roll\).*\$1,134\.13/s);
   expect(html).toContain('Gate code 4471');
   expect(html).toContain('data:image/svg+xml');
+  expect(html).toContain('data:image/jpeg');
   expect(await listDocuments(store, { limit: 9 })).toMatchObject([
     { status: 'sent', total: 113413 },
   ]);
@@ -72,10 +80,17 @@ test('an unfinished invoice is completed, signed and shared as a PDF', async () 
 });
 
 test('the client approves an estimate on the phone, and it becomes an invoice', async () => {
-  const store = await launchApp({ prepare: addEstimate });
+  const store = await launchApp({
+    async prepare(store) {
+      await addEstimate(store);
+      const renumber = "update {documents} set previousNumber = number, number = 'EST-0002'";
+      await store.transaction((tx) => tx.run(renumber));
+    },
+  });
   await press('Money', 'tab');
   await press('Estimates', 'radio');
-  await press(/EST-0001/);
+  await press(/EST-0002/);
+  await screen.findByText(/This was EST-0001/);
   await press('Client signs in person');
   await type('Your name', 'Dana Reyes');
   await sign('Signature');

@@ -28,7 +28,7 @@ test.each(['1024.10', '$1,024.10', '1.024,10', '1 024,10'])('a price typed as %s
   expect(read(inLine({ unitPrice })).data.lines[0].unitPrice).toBe('1024.1');
 });
 
-test.each(['', 'abc', '1e3', '1.2.3'])(
+test.each(['', 'abc', '1e3', '1.2.3', '-10%'])(
   'a price typed as %p is refused, never zero',
   (unitPrice) => {
     expect(faultsOf(inLine({ unitPrice }))).toEqual([

@@ -47,11 +47,11 @@ function Obstacle({ document }) {
 function Editor({ start, document, draft, navigation }) {
   const store = useStore();
   const format = useFormat();
-  const { id, kind, settlement } = document;
+  const { id, kind, clientId, settlement } = document;
   const typed = useMemo(() => typedDocument(document, format), [document, format]);
-  const form = useRuledForm(schema, { ...typed, ...draft });
-  const notKept = useDraft(form, start, typed);
   const clientFixed = Boolean(id) && keepsClient(settlement);
+  const form = useRuledForm(schema, { ...typed, ...draft, ...(clientFixed && { clientId }) });
+  const notKept = useDraft(form, start, typed);
 
   async function save(values) {
     // Only what was changed here, so that a teammate's edit that arrived meanwhile stays.
