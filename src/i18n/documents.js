@@ -15,7 +15,7 @@ export const documents = {
     search: 'Search invoices',
     count: { one: '1 invoice', other: '%{shown} invoices' },
     empty: 'No invoices yet',
-    emptyHint: 'Bill a job, attach its photos and share the PDF.',
+    emptyHint: 'Bill a job, with its photos as proof.',
     saved: 'Invoice saved',
     unfinished: 'Unfinished invoice',
     total: 'Invoice total',
@@ -80,6 +80,7 @@ export const documents = {
     tax: 'Tax',
     total: 'Total',
     deposit: 'Deposit due',
+    balance: 'Balance due',
     atRate: '%{label} (%{rate}%)',
   },
   lines: {

@@ -182,6 +182,7 @@ test('an estimate is signed in person, takes a deposit and becomes an invoice, o
 
   await button(page, 'Convert to invoice').click();
   await expect(page.getByRole('heading', { name: 'INV-0001' })).toBeVisible();
+  await expect(text(page, 'Balance due').locator('..')).toContainText('$4,500.00');
   const pdf = await share(page);
   expect(pdf.text).toContain('Tear-off and labor');
   expect(pdf.text).toMatch(/Balance due \$4,500\.00/);

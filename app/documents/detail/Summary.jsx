@@ -26,11 +26,11 @@ function InvoiceButton({ estimate: { id, invoice } }) {
   return <Button icon="file-text" onPress={convert} style={styles.action} {...look} />;
 }
 
-/** Who the document is for, what it comes to and where it stands. */
+/** Who the document is for, where it stands and the figure that matters now. */
 export default function Summary({ document }) {
   const format = useFormat();
   const { settlement } = document;
-  const { status, total } = settlement;
+  const { status, owing, balance, total } = settlement;
   const due = dueNote(settlement, useStore().today(), format);
   return (
     <Card padded>
@@ -41,7 +41,7 @@ export default function Summary({ document }) {
         <Pill {...documentPill(status)} />
       </Stack>
       <Text variant="small" color="secondary">
-        {t(`documents.${document.kind}.total`)}
+        {t(owing ? 'documents.totals.balance' : `documents.${document.kind}.total`)}
       </Text>
       <Text
         figures
@@ -49,7 +49,7 @@ export default function Summary({ document }) {
         color={status === 'void' ? 'secondary' : 'text'}
         style={status === 'void' && styles.struck}
       >
-        {format.money(total)}
+        {format.money(owing ? balance : total)}
       </Text>
       {due && (
         <Text variant="small" weight="medium" color={due.color}>
