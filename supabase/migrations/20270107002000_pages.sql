@@ -25,31 +25,38 @@ begin
   )) using p_workspace_id, p_after, p_until, p_projects, p_page_rows;
 end $$;
 
--- `{ columns, rows }` with each row as a list of the values that a device stores; null for no rows.
--- With `p_newest` it has only so many of the latest rows.
+-- One column of a page: the list of its values or, if every row has the same, just that value.
+create function private.packed(p_values anyarray) returns json
+language sql stable set search_path = '' as $$
+  select case when p_values = array_fill(p_values[1], array[cardinality(p_values)])
+    then to_json(p_values[1]) else to_json(p_values) end
+$$;
+
+-- A table's rows as packed columns by name, with the values that a device stores; `id` is always a
+-- list. It is null for no rows. With `p_newest` it has only so many of the latest rows.
 create function private.rows_between(
   p_table private.synced_tables, p_workspace_id uuid, p_after bigint, p_until bigint,
   p_projects uuid[], p_newest integer default null
 ) returns json language plpgsql stable set search_path = '' as $$
 declare
-  names text[];
-  expressions text;
-  found_rows json;
+  columns text;
+  page json;
 begin
-  select array_agg(attname::text order by attnum), string_agg(format(
-      case coalesce(nullif(typbasetype, 0), atttypid)
-        when 'timestamptz'::regtype then $sql$to_char(%I at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')$sql$
-        when 'numeric'::regtype then '%I::text'
-        when 'jsonb'::regtype then '%I::text'
-        else '%I' end, attname), ', ' order by attnum)
-  into names, expressions
+  select string_agg(format('%L, private.packed(array_agg(%s))', attname, format(
+    case coalesce(nullif(typbasetype, 0), atttypid)
+      when 'timestamptz'::regtype then $sql$to_char(%I at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')$sql$
+      when 'numeric'::regtype then '%I::text'
+      when 'jsonb'::regtype then '%I::text'
+      else '%I' end, attname)), ', ')
+  into columns
   from pg_catalog.pg_attribute join pg_catalog.pg_type t on t.oid = atttypid
   where attrelid = format('public.%I', p_table.name)::regclass and attnum > 0
-    and attname not in ('workspace_id', 'revision', 'device_id', 'device_sequence', 'device_edits');
+    and attname not in ('id', 'workspace_id', 'revision', 'device_id', 'device_sequence', 'device_edits');
 
-  execute format('select json_agg(json_build_array(%s)) from (select * %s %s) page', expressions,
-    private.range_source(p_table, p_projects is not null), 'order by created_at desc limit ' || p_newest)
-  into found_rows using p_workspace_id, p_after, p_until, p_projects;
-
-  return case when found_rows is not null then json_build_object('columns', names, 'rows', found_rows) end;
+  execute format(
+    'select json_build_object(''id'', array_agg(id), %s) from (select * %s %s) page having count(*) > 0',
+    columns, private.range_source(p_table, p_projects is not null),
+    'order by created_at desc limit ' || p_newest)
+  into page using p_workspace_id, p_after, p_until, p_projects;
+  return page;
 end $$;

@@ -10,6 +10,7 @@ to authenticated, service_role;
 
 grant select on private.synced_tables to authenticated;
 grant execute on function
-  private.column_list, private.range_source, private.pages_between, private.rows_between,
-  private.standing, private.departed, private.edits_lost, private.changes_after, private.note_contact
+  private.column_list, private.range_source, private.pages_between, private.packed,
+  private.rows_between, private.standing, private.departed, private.edits_lost, private.changes_after,
+  private.note_contact
 to authenticated;

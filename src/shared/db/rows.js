@@ -13,31 +13,34 @@ export function decodeRows(name, rows) {
   return rows;
 }
 
-export function rowOf(keys, values) {
+/** One row out of `columns`; see `putColumns`. */
+export function rowAt(columns, at) {
   const row = {};
-  for (let at = 0; at < keys.length; at += 1) row[keys[at]] = values[at];
+  for (const key in columns)
+    row[key] = Array.isArray(columns[key]) ? columns[key][at] : columns[key];
   return row;
 }
 
 /**
- * `putRows` for rows given as lists of values in the order of `keys`, with JSON columns as text.
- * Keys that the table lacks are passed over.
+ * `putRows` for rows given by column. Each key has a list of values, or one value that all the rows
+ * share. `id` is always a list, and JSON is text.
  */
-export function putLists(tx, name, keys, lists) {
-  if (!lists.length) return 0;
-  const { stored, search } = tables[name];
-  const withSearchText = (values) => [
-    ...values,
-    foldText(search(rowOf(keys, values)).filter(Boolean).join('\n')),
-  ];
-  const columns = (search ? [...keys, 'searchText'] : keys)
-    .map((key, at) => ({ key, at }))
-    .filter(({ key }) => stored[key]);
+export function putColumns(tx, name, given) {
+  const { search } = tables[name];
+  const searchTextAt = (_, at) => foldText(search(rowAt(given, at)).filter(Boolean).join('\n'));
+  const columns = search ? { ...given, searchText: given.id.map(searchTextAt) } : given;
+
+  const [shared, lists] = [[], []];
+  const values = Object.values(columns).map((column) =>
+    Array.isArray(column) ? `fields ->> ${lists.push(column) - 1}` : shared.push(column) && '?',
+  );
+  const keys = Object.keys(columns).map((key) => `"${key}"`);
+  // The offset keeps SQLite from merging the subquery, which would parse a row once for each field.
   return tx.run(
-    `insert into {${name}} (${columns.map(({ key }) => `"${key}"`)})
-     select ${columns.map(({ at }) => `value ->> ${at}`)} from json_each(?) where true
-     on conflict (id) do update set ${columns.map(({ key }) => `"${key}" = excluded."${key}"`)}`,
-    [JSON.stringify(search ? lists.map(withSearchText) : lists)],
+    `insert into {${name}} (${keys}) select ${values}
+     from (select jsonb(value) as fields from json_each(?) limit -1 offset 0) where true
+     on conflict (id) do update set ${keys.map((key) => `${key} = excluded.${key}`)}`,
+    [...shared, JSON.stringify(given.id.map((_, at) => lists.map((list) => list[at])))],
   );
 }
 
@@ -51,6 +54,6 @@ export function putRows(tx, name, rows) {
   const keys = Object.keys(stored).filter((key) => key in rows[0] && key !== 'searchText');
   const valueOf = (row, key) =>
     stored[key].type === 'json' && row[key] ? JSON.stringify(row[key]) : row[key];
-  const lists = rows.map((row) => keys.map((key) => valueOf(row, key)));
-  return putLists(tx, name, keys, lists);
+  const columns = keys.map((key) => [key, rows.map((row) => valueOf(row, key))]);
+  return putColumns(tx, name, Object.fromEntries(columns));
 }

@@ -2,33 +2,14 @@ import { deferCaches } from '../db/caches';
 import { callRpc } from '../server/callServer';
 import { correctClock } from './clock';
 import { noteContested } from './notices';
+import { pageReader } from './pageReader';
 import { adoptStanding, readPlace, sameView, savePlace } from './place';
 import { finishPurge, purgeEvidence } from './purge';
 import { storePage } from './storePage';
 
-export const FULL_PACE = { pageRows: 2000, lanes: 4 };
+export const FULL_PACE = { pageRows: 3000, lanes: 4 };
 /** For a connection on which the full pace has timed out. */
 export const SLOW_PACE = { pageRows: 200, lanes: 1 };
-
-/** Keeps up to `lanes` pages on their way, and hands out their replies in order. */
-function pageReader(ask, after, pages, lanes) {
-  const coming = [];
-  let asked = 0;
-  function fill() {
-    for (; coming.length < lanes && asked < pages.length; asked += 1) {
-      const { until, tables } = pages[asked];
-      const range = { p_after: pages[asked - 1]?.until ?? after, p_until: until, p_tables: tables };
-      coming.push(Promise.allSettled([ask(range)]));
-    }
-  }
-  fill();
-  return async () => {
-    const [{ value, reason }] = await coming.shift();
-    if (reason) throw reason;
-    fill();
-    return value;
-  };
-}
 
 async function advance(tx, { until, lost }) {
   const { mark, told } = await readPlace(tx);
@@ -50,14 +31,17 @@ async function walk(store, { deviceId, knownPlan, pace = FULL_PACE, onProgress }
       ...range,
     });
 
-  async function keep(reply) {
-    const paths = await store.transaction(async (tx) => {
+  async function keep(replies) {
+    const purged = [];
+    await store.transaction(async (tx) => {
       if (first.pages.length) deferCaches(tx);
-      if (!projects) await advance(tx, reply);
-      await storePage(tx, reply.tables);
-      return reply.departed.length > 0 && purgeEvidence(tx, reply.departed);
+      for (const reply of replies) {
+        if (!projects) await advance(tx, reply);
+        await storePage(tx, reply.tables);
+        if (reply.departed.length) purged.push(await purgeEvidence(tx, reply.departed));
+      }
     });
-    if (paths) await finishPurge(store, paths);
+    if (purged.length) await finishPurge(store, purged.flat());
   }
 
   const before = await readPlace(store);
@@ -68,15 +52,19 @@ async function walk(store, { deviceId, knownPlan, pace = FULL_PACE, onProgress }
   const place = await adoptStanding(store, first.standing);
   if (projects ? !sameView(place, before) : place.mark !== after) return null;
 
-  // Also on Free, where a new device has yet to see the numbers given before the downgrade.
-  if (first.pages.length) await store.setValue('numbersFromServer', true);
-  const nextPage = pageReader(ask, after, first.pages, pace.lanes);
-  if (first.standing.head > after) await keep(first);
-  for (let done = 0; done < first.pages.length; done += 1) {
+  const nextPages = pageReader(ask, after, first.pages, pace.lanes);
+  if (first.pages.length) {
+    onProgress?.(0);
+    // Also on Free, where a new device has yet to see the numbers given before the downgrade.
+    await store.setValue('numbersFromServer', true);
+  }
+  if (first.standing.head > after) await keep([first]);
+  for (let done = 0; done < first.pages.length;) {
+    const replies = await nextPages();
+    if (!replies.every((reply) => sameView(reply.standing, place))) return null;
+    await keep(replies);
+    done += replies.length;
     onProgress?.(done / first.pages.length);
-    const reply = await nextPage();
-    if (!sameView(reply.standing, place)) return null;
-    await keep(reply);
   }
   if (projects) await store.transaction((tx) => savePlace(tx, { owed: [] }));
   return first.standing;

@@ -1,48 +1,48 @@
 import { AMONG } from '../db/caches/accountRows';
-import { decodeRows, putLists, rowOf } from '../db/rows';
+import { decodeRows, putColumns, putRows, rowAt } from '../db/rows';
 import { tables } from '../db/tables';
 import { releaseWaitingFor } from './refusals';
-import { localKeys } from './wire';
+import { localColumns } from './wire';
 
 /**
  * A row with a queued edit keeps that edit and takes only what the server owns, such as its number.
  * The server's version goes beside the edit, for Discard.
  */
-async function keepBesideEdit(tx, name, keys, values) {
-  const { columns } = tables[name];
-  const theirs = rowOf(keys, values);
-  const mine = (await tx.first(`select * from {${name}} where id = ?`, [theirs.id])) ?? theirs;
-  const merged = keys.map((key) => (columns[key]?.serverOwned ? theirs : mine)[key]);
+async function keepBesideEdit(tx, name, theirs) {
+  const merged = (await tx.get(name, theirs.id)) ?? theirs;
+  for (const [key, { serverOwned }] of Object.entries(tables[name].columns)) {
+    if (serverOwned) merged[key] = theirs[key];
+  }
+  await putRows(tx, name, [merged]);
   await tx.run('update {outbox} set previous = ? where entityId = ? and entity = ?', [
-    JSON.stringify(decodeRows(name, [theirs])[0]),
+    JSON.stringify(theirs),
     theirs.id,
     name,
   ]);
-  return merged;
 }
 
-async function mergeWithOutbox(tx, name, keys, rows) {
-  const ids = rows.map((values) => values[keys.indexOf('id')]);
-  await releaseWaitingFor(tx, [name, ...ids]);
-  const queued = await tx.all(
-    `select distinct entityId from {outbox} where entityId ${AMONG} and entity = ?`,
-    [JSON.stringify(ids), name],
+/** Deals with the rows that have a queued edit, and resolves to the columns of the others. */
+async function withoutQueued(tx, name, columns) {
+  const found = await tx.all(
+    `select entityId from {outbox} where entityId ${AMONG} and entity = ?`,
+    [JSON.stringify(columns.id), name],
   );
-  const merged = [...rows];
-  for (const { entityId } of queued) {
-    const at = ids.indexOf(entityId);
-    merged[at] = await keepBesideEdit(tx, name, keys, rows[at]);
-  }
-  return merged;
+  const queued = new Set(found.map(({ entityId }) => columns.id.indexOf(entityId)));
+  for (const at of queued)
+    await keepBesideEdit(tx, name, ...decodeRows(name, [rowAt(columns, at)]));
+
+  const others = (column) =>
+    Array.isArray(column) ? column.filter((_, at) => !queued.has(at)) : column;
+  return Object.fromEntries(Object.entries(columns).map(([key, column]) => [key, others(column)]));
 }
 
 /** Stores the tables of one reply. Those that this version does not know are passed over. */
 export async function storePage(tx, page) {
   const anyQueued = await tx.first('select 1 from {outbox} limit 1');
-  for (const [name, { columns, rows }] of Object.entries(page)) {
-    if (!tables[name]) continue;
-    const keys = localKeys(name, columns);
-    await putLists(tx, name, keys, anyQueued ? await mergeWithOutbox(tx, name, keys, rows) : rows);
+  for (const name of Object.keys(tables).filter((known) => page[known])) {
+    const columns = localColumns(name, page[name]);
+    if (anyQueued) await releaseWaitingFor(tx, [name, ...columns.id]);
+    await putColumns(tx, name, anyQueued ? await withoutQueued(tx, name, columns) : columns);
   }
   if (page.workspaces) {
     await tx.run('update memberships set name = (select name from {workspaces}) where key = ?', [

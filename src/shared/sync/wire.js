@@ -16,6 +16,9 @@ export function serverRow(table, row) {
   return sent;
 }
 
-/** The local key of each server column, or null for one that this version does not sync. */
-export const localKeys = (table, columns) =>
-  columns.map((name) => localNames[table].get(name) ?? null);
+/** A page's columns under their local keys, without any that this version does not sync. */
+export function localColumns(table, columns) {
+  const known = {};
+  for (const [name, key] of localNames[table]) if (name in columns) known[key] = columns[name];
+  return known;
+}
