@@ -43,9 +43,9 @@ language sql set search_path = '' as $$
     jsonb_to_recordset(save -> 'changes')
       change (id uuid, "table" text, "row" jsonb, base text, activity jsonb),
     least(("row" ->> 'edited_at')::timestamptz, clock_timestamp()) at
-  where activity is not null or "row" ->> 'deleted_at' is not null or case "table"
-    when 'evidence' then base is null
-    when 'payments' then "row" -> 'id' = "row" -> 'group_id'
+  where activity is not null or "row" ->> 'deleted_at' is not null or case
+    when "table" = 'evidence' then base is null
+    when "table" in ('payments', 'document_events') then not save @? '$.changes.activity.action'
     else "table" not in ('files', 'inventory_prices', 'business_settings') end
   on conflict do nothing
 $$;

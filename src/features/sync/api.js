@@ -23,8 +23,10 @@ export const countProblems = (reader) =>
 /** How many records of each table are waiting to go up. Files are counted with the uploads. */
 export const countWaiting = (reader) =>
   reader.all(
-    `select entity, count(distinct entityId) as count from {outbox}
-     where lastError is null and entity != 'files' group by entity order by min(seq)`,
+    `select entity, count(*) as count from (
+       select entity, min(seq) as seq from {outbox}
+       where lastError is null and entity != 'files' group by entityId)
+     group by entity order by min(seq)`,
   );
 
 async function nameOf(reader, entity, row) {

@@ -1,6 +1,7 @@
 // Decides when rows and files move. Each has its own backoff, so an upload never holds up a row.
 import { Refusal } from '../../../lib/errors';
 import { readAccess } from '../access/access';
+import { settleDeferred } from '../db/caches';
 import { fetchLetterhead } from '../media/downloads';
 import { uploadPending } from '../media/uploadPending';
 import { lastSendable } from './outbox';
@@ -64,6 +65,9 @@ export function startScheduler(store, { report, renewSession }) {
       files.nudge(AFTER_WRITE_MS);
     }
   });
+
+  // The app may have been closed in the middle of a pull.
+  settleDeferred(store).catch(console.warn);
 
   function syncNow() {
     files.resetBackoff();

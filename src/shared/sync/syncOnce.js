@@ -1,4 +1,5 @@
 import { readAccess } from '../access/access';
+import { settleDeferred } from '../db/caches';
 import { takeOverNumbering } from '../db/numbering';
 import { callFunction } from '../server/callServer';
 import { settleContested } from './notices';
@@ -49,6 +50,7 @@ async function exchange(store, options) {
       unnumbered && callFunction(store.supabase, 'numbers', { workspaceId: store.workspaceId }),
     ]);
     const standing = await pull(store, { ...options, deviceId, knownPlan });
+    await settleDeferred(store);
     const more = await store.transaction((tx) => finishRound(tx, standing));
     unnumbered = standing.unnumbered;
     if (numbering.reason && unnumbered) throw numbering.reason;
@@ -62,7 +64,7 @@ async function run(store, { renewSession, ...options }) {
   } catch (error) {
     if (error.code === 'removed') return adoptRemoval(store);
     // Settles the totals of whatever pages did arrive.
-    await store.transaction(() => undefined);
+    await settleDeferred(store);
     throw error;
   }
 }
