@@ -25,8 +25,8 @@ export default function DocumentsTab({ project }) {
       />
       <Footer>
         <ButtonPair
-          cancel={{ main: true, ...newDocument('estimate', within) }}
-          action={{ main: true, ...newDocument('invoice', within) }}
+          cancel={newDocument('estimate', within)}
+          action={newDocument('invoice', within)}
         />
       </Footer>
     </>
