@@ -8,6 +8,7 @@ import { extensionOf } from '../../src/shared/media/localFiles';
 import { useFileUri } from '../../src/shared/media/useFileUri';
 import { useStore } from '../../src/shared/query/storeContext';
 import { themed } from '../../theme';
+import { recordTitle } from '../sync/labels';
 import { passOn } from './passOn';
 
 function Capture({ capture }) {
@@ -55,17 +56,8 @@ function Capture({ capture }) {
 
 function Payments({ payments }) {
   const format = useFormat();
-  const lineOf = ({ paidOn, kind, amount, clientName, reference, note }) =>
-    [
-      format.day(paidOn),
-      t(`team.ended.entry.${kind}`),
-      format.money(amount),
-      clientName,
-      reference,
-      note,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+  const lineOf = (row) =>
+    `${format.day(row.paidOn)} · ${recordTitle({ entity: 'payments', row, name: row.paidFor }, format)}`;
   const lines = payments.map(lineOf).join('\n');
   return (
     <Row

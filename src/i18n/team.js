@@ -148,13 +148,6 @@ export const team = {
     original: { title: 'Original', label: 'Share the original from %{when}' },
     stamped: { title: 'Stamped', label: 'Share the stamped copy from %{when}' },
     payments: { one: 'Share 1 payment entry', other: 'Share %{count} payment entries' },
-    entry: {
-      payment: 'Payment',
-      reversal: 'Reversal',
-      refund: 'Refund',
-      write_off: 'Write-off',
-      credit: 'Credit applied',
-    },
     open: 'Open %{name}',
     join: 'Join with an invitation code',
     create: 'Create my own workspace',

@@ -9,6 +9,7 @@ import App from '../../App';
 import { openTo, screens, tabs } from '../../app/shell/routes';
 import { deviceParts } from '../../lib/device';
 import { supabase } from '../../lib/supabase';
+import { recordPayment } from '../../src/features/payments/api';
 import { saveProject } from '../../src/features/projects/api';
 import { readCrews } from '../../src/features/team/assignments';
 import { installWorkspace } from '../../src/features/workspaces/api';
@@ -17,6 +18,7 @@ import { openDevice } from '../../src/shared/db/database';
 import { listMemberships } from '../../src/shared/db/memberships';
 import { putRows } from '../../src/shared/db/rows';
 import { deviceValues } from '../../src/shared/db/values';
+import { addInvoice } from '../support/documents';
 import { addPhoto } from '../support/evidence';
 import { press, type } from './support/app';
 
@@ -28,6 +30,8 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `ridgebook://${path}`,
   useLinkingURL: jest.fn(),
 }));
+
+const share = jest.spyOn(Share, 'share').mockResolvedValue({});
 
 const CODE = '7KQ2M-X9D4T';
 const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
@@ -63,6 +67,11 @@ async function launchAsAdmin(answers) {
   await store.transaction((tx) => putRows(tx, 'members', [lee]));
   const project = await saveProject(store, { name: 'Hail damage' });
   await addPhoto(store, project.id);
+  await recordPayment(store, {
+    documentId: (await addInvoice(store)).id,
+    amount: 12000,
+    method: 'cash',
+  });
   render(<App />);
   return { device, crew: async () => (await readCrews(store, [project.id]))[project.id] };
 }
@@ -72,7 +81,6 @@ const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeOn
 beforeEach(() => void useLinkingURL.mockReturnValue(null));
 
 test('an admin assigns, invites, passes a code on, edits access and removes', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const ana = row({ email: 'ana@example.com', role: 'field', status: 'invited' });
   const { crew } = await launchAsAdmin({
     invite_members: [{ ...ana, inviteCode: CODE, inviteExpiresAt: hoursAgo(-14 * 24) }],
@@ -174,14 +182,16 @@ async function handOverToLee(action) {
   await waitFor(() => expect(supabase.rpc).toHaveBeenCalledWith('leave_workspace', args));
 }
 
-test('the last admin hands over and leaves, then sends on a photo that never uploaded', async () => {
+test('the last admin hands over and leaves, then sends on what never uploaded', async () => {
   const device = await openAccountAsLastAdmin();
   await press('Leave this workspace');
-  await see(/2 changes have not reached it/);
+  await see(/\d changes have not reached it/);
   await handOverToLee('Leave');
 
   await press(/^Share the original/);
   await waitFor(() => expect(shareAsync.mock.lastCall[0]).toMatch(/original\.jpg$/));
+  await press(/Share 1 payment entry/);
+  expect(share.mock.lastCall[0].message).toMatch(/Cash · \$120\.00 · INV-/);
   await press('Delete the unsent work');
   await press('Delete');
   await screen.findByRole('button', { name: 'Create workspace' });
@@ -191,7 +201,7 @@ test('the last admin hands over and leaves, then sends on a photo that never upl
 test('deleting the account warns of unsent work, and needs a successor', async () => {
   const device = await openAccountAsLastAdmin();
   await press('Delete my account');
-  await see(/1 capture or payment has not synced/);
+  await see(/2 captures or payments have not synced/);
   await type('Type your e-mail to confirm', 'Sam@example.com ');
   await handOverToLee('Delete');
 

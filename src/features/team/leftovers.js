@@ -2,7 +2,8 @@ import { UNSENT } from '../../shared/media/uploadQueue';
 
 /**
  * What only this device has and nobody could make again: `captures` whose original never reached
- * the server, with their files' ids by variant, and `payments` that never did.
+ * the server, with their files' ids by variant, and `payments` that never did. A payment's invoice
+ * may have been purged, so what it was `paidFor` comes from its queued activity entry.
  */
 export async function listLeftovers(store) {
   const copy = (variant) =>
@@ -16,8 +17,9 @@ export async function listLeftovers(store) {
     ),
     payments: await store.rows(
       'payments',
-      `select * from {payments}
-       where id in (select entityId from {outbox} where entity = 'payments') order by createdAt`,
+      `select p.*, (select max(activity ->> 'label') from {outbox} where groupId = o.groupId) as paidFor
+       from {outbox} o join {payments} p on p.id = o.entityId
+       where o.entity = 'payments' and p.kind != 'review' order by o.seq`,
     ),
   };
 }
