@@ -224,6 +224,7 @@ test('all that happens to real payments, offline, agrees to the cent @payments @
     await see(page, '$608.50');
     await inspect(page, 'client-account');
 
+    await button(page, 'Show 4 earlier entries').click();
     await actOnEntry(page, /^Visa ending 4242/, 'Receipt');
     const receipt = await sharedPdf(page, 'receipt');
     expect(receipt).toMatch(/INV-0002 \$450\.00 \$0\.00 \$450\.00\s+Client credit \$50\.00/);

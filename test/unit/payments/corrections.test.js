@@ -161,6 +161,13 @@ test('applied credit is withdrawn when the check behind it bounces', async () =>
   await bounce(check);
   expect(await books.sums()).toMatchObject({ received: 0, revenue: 0, credit: 0, due: 50000 });
   expect(await flags()).toEqual(['unfunded']);
+
+  // Once the invoice is paid another way, that entry has no claim on later credit.
+  const cash = await books.pay(second, 5000);
+  await books.pay(first, 46000);
+  await refundPayment(store, cash, { amount: 500, stillOwed: false });
+  expect(await books.account()).toMatchObject({ owed: 0, credit: 1000 });
+  expect(await flags()).toEqual([]);
 });
 
 describe('two offline devices', () => {

@@ -36,9 +36,10 @@ function fund(claims, pool) {
   let left = pool;
   for (const { book } of claims) book.credit = 0;
   for (const claim of claims) {
-    const wanted = Math.min(claim.amount, unpaidOn(claim.book));
-    const funded = clamp(left, wanted);
-    claim.short = funded < wanted;
+    // What its document has no more need of is released for good.
+    claim.amount = Math.min(claim.amount, unpaidOn(claim.book));
+    const funded = clamp(left, claim.amount);
+    claim.short = funded < claim.amount;
     claim.book.credit += funded;
     left -= funded;
   }
