@@ -3,41 +3,59 @@ import { Tap, Text } from '../../components/ui';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { themed, useWide } from '../../theme';
 
-/** Labeled amounts side by side in a card, wrapping when they are long. Each may have an `onPress`. */
-export default function FigureRow({ figures, small }) {
+function Figure({ label, cents, color, chosen, onPress, small }) {
   const styles = useStyles();
   const { money } = useFormat();
   const large = useWide() ? 'figure' : 'heading';
+  const Frame = onPress ? Tap : View;
+  const choice = chosen !== undefined && { role: 'radio', 'aria-checked': chosen };
+  return (
+    <Frame
+      accessible
+      onPress={onPress}
+      style={[styles.figure, chosen && styles.chosen]}
+      {...choice}
+    >
+      <Text variant="caption" color={choice ? 'link' : 'secondary'}>
+        {label}
+      </Text>
+      <Text
+        figures
+        variant={small ? 'small' : large}
+        weight={small ? 'semibold' : 'bold'}
+        color={cents ? color : 'text'}
+      >
+        {cents === undefined ? '–' : money(cents)}
+      </Text>
+    </Frame>
+  );
+}
+
+/**
+ * Amounts of `{ label, cents, color, onPress }` side by side, wrapping when they are long. With
+ * `chosen` they are also a choice.
+ */
+export default function FigureRow({ figures, small }) {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
-      {figures.filter(Boolean).map(({ label, cents, color, onPress }) => {
-        const Frame = onPress ? Tap : View;
-        return (
-          <Frame key={label} accessible onPress={onPress} style={styles.figure}>
-            <Text variant="caption" color="secondary">
-              {label}
-            </Text>
-            <Text
-              figures
-              variant={small ? 'small' : large}
-              weight={small ? 'semibold' : 'bold'}
-              color={cents ? color : 'text'}
-            >
-              {cents === undefined ? '–' : money(cents)}
-            </Text>
-          </Frame>
-        );
-      })}
+      {figures.filter(Boolean).map((figure) => (
+        <Figure key={figure.label} small={small} {...figure} />
+      ))}
     </View>
   );
 }
 
-const useStyles = themed(({ space }) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: space.sm,
+const useStyles = themed(({ colors, radius, space, tones }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.sm, paddingVertical: 6 },
+  figure: {
+    flexGrow: 1,
+    paddingHorizontal: space.sm - 1,
     paddingVertical: space.xs,
+    gap: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.control - 2,
   },
-  figure: { flexGrow: 1, padding: space.sm, gap: 2 },
+  chosen: { backgroundColor: tones.info.tint, borderColor: colors.link },
 }));

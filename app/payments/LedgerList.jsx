@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { entryLabel } from '#invoicing/ledger/labels.js';
-import { ListCard, ListColumns, PagedList } from '../../components/ui';
+import { ListColumns, PagedList } from '../../components/ui';
 import { useLedgerPages, useLedgerState } from '../../src/features/payments/queries';
 import { t } from '../../src/i18n';
-import { useFormat } from '../../src/shared/format/useFormat';
-import { entryPill } from './entry/entryLook';
+import EntryCard from './entry/EntryCard';
 import EntrySheet from './entry/EntrySheet';
 import LedgerFilters from './LedgerFilters';
 
@@ -14,7 +12,6 @@ const EVERYTHING = { search: '', period: 'all', method: null };
 /** Every entry of every client, newest first, under the Money tab's `header`. */
 export default function LedgerList({ header }) {
   const navigation = useNavigation();
-  const { money, day } = useFormat();
   const [chosen, setChosen] = useState({});
   const [openId, setOpenId] = useState(null);
   const { used, flagged } = useLedgerState().data ?? {};
@@ -63,23 +60,7 @@ export default function LedgerList({ header }) {
         empty={empty}
         action={used ? record : null}
         filtered={Boolean(filter.search)}
-        renderRow={(entry) => (
-          <ListCard
-            title={entry.clientName}
-            pill={entryPill(entry)}
-            details={[entryLabel(entry), entry.numbers || t('payments.credit')]}
-            note={day(entry.day)}
-            amount={money(entry.cash || entry.amount)}
-            amountColor={
-              entry.state !== 'standing' || !entry.cash
-                ? 'secondary'
-                : entry.cash > 0
-                  ? 'success'
-                  : 'text'
-            }
-            onPress={() => setOpenId(entry.id)}
-          />
-        )}
+        renderRow={(entry) => <EntryCard entry={entry} onPress={() => setOpenId(entry.id)} />}
       />
       {openId && <EntrySheet id={openId} onClose={() => setOpenId(null)} />}
     </>

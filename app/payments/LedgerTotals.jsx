@@ -8,8 +8,8 @@ import { useStore } from '../../src/shared/query/storeContext';
 import { methodChoices } from './fields/methods';
 import FigureRow from './FigureRow';
 
-/** What the entries under `filter` add up to, by method, and the way to export them. */
-export default function LedgerTotals({ filter }) {
+/** What the entries under `filter` add up to. Each method's total is also its filter. */
+export default function LedgerTotals({ filter, onMethod }) {
   const store = useStore();
   const { data: totals } = useLedgerTotals(filter);
 
@@ -18,15 +18,16 @@ export default function LedgerTotals({ filter }) {
     if (outcome === 'downloaded') toast(t('payments.ledger.exported'));
   }
 
-  const received = {
-    label: t('payments.ledger.received'),
-    cents: totals?.[filter.method ?? 'received'],
-  };
-  const byMethod = methodChoices.map(({ value, label }) => ({ label, cents: totals?.[value] }));
+  const figureOf = ({ value, label }) => ({
+    label,
+    cents: totals?.[value ?? 'received'],
+    chosen: value === filter.method,
+    onPress: () => onMethod(value),
+  });
   return (
-    <Card>
+    <Card role="radiogroup" aria-label={t('payments.method')}>
       <Stack row wrap gap="none" justify="space-between">
-        <FigureRow figures={[received]} />
+        <FigureRow figures={[figureOf({ value: null, label: t('payments.ledger.allMethods') })]} />
         <Button
           variant="link"
           icon="download"
@@ -34,7 +35,7 @@ export default function LedgerTotals({ filter }) {
           onPress={exportCsv}
         />
       </Stack>
-      {!filter.method && <FigureRow small figures={byMethod} />}
+      <FigureRow small figures={methodChoices.map(figureOf)} />
     </Card>
   );
 }

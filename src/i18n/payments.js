@@ -118,7 +118,6 @@ export const payments = {
   refund: {
     title: 'Refund',
     credit: 'Refund credit',
-    save: 'Save refund',
     how: 'Refunded by',
     upTo: 'Up to %{amount}',
     stillOwed: 'Does the client still owe this %{amount}?',

@@ -219,7 +219,7 @@ test('all that happens to real payments, offline, agrees to the cent @payments @
     await fillPayment(sheet(page), { Amount: '20.25', Reason: 'Unused flashing' });
     await radio(sheet(page), 'Write it off').click();
     await inspect(page, 'payment-refund');
-    await button(sheet(page), 'Save refund').click();
+    await button(sheet(page), 'Refund').click();
     await expect(button(page, /^Refund by transfer/)).toBeVisible();
     await see(page, '$608.50');
     await inspect(page, 'client-account');
@@ -247,9 +247,14 @@ test('all that happens to real payments, offline, agrees to the cent @payments @
 
     await tab(page, 'Money').click();
     await radio(page, 'Payments').click();
-    await see(page, '$1,029.75');
     await expect(button(page, 'Overdue $608.50')).toBeVisible();
     await inspect(page, 'ledger');
+    await radio(page, 'Card $500.00').click();
+    await expect(button(page, /^Dana Reyes/)).toHaveCount(1);
+    await radio(page, 'All methods $1,029.75').click();
+    await field(page, 'Search payments').fill('check 1042');
+    await expect(button(page, /^Dana Reyes/)).toHaveCount(2);
+    await button(page, 'Clear').click();
     const downloading = page.waitForEvent('download');
     await button(page, 'Export CSV').click();
     const csv = readFileSync(await (await downloading).path(), 'utf8');

@@ -105,8 +105,8 @@ test('a flagged duplicate is corrected and exported, its credit refunded, and a 
   await press(/Dana Reyes/);
   await press('Refund credit');
   await type('Reason', 'Overpaid');
-  await press('Save refund');
-  await gone('Save refund');
+  await press('Refund');
+  await gone('Refund');
   await press('Statement');
   expect(await shared('Share PDF')).toMatch(/Refund by cash.*\$10\.50/s);
   expect(await readAccount(store, clientId)).toMatchObject({ owed: 0, credit: 0, deposits: 5500 });

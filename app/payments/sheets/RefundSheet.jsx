@@ -67,7 +67,7 @@ export default function RefundSheet({ account, entry, title, onDone, onClose }) 
   }
 
   return (
-    <FormSheet {...{ title, form, onClose }} saveTitle={t('payments.refund.save')} onSave={save}>
+    <FormSheet {...{ title, form, onClose }} saveTitle={t('payments.refund.title')} onSave={save}>
       <Card>
         <AmountField hint={t('payments.refund.upTo', { amount: format.money(most) })} />
         <TextField required name="note" label={t('payments.reason')} />
