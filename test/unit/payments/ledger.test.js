@@ -10,7 +10,7 @@ import {
 import { ledgerCsv } from '../../../src/features/payments/csv';
 import { receiptPaper } from '../../../src/features/payments/receipt';
 import { statementPaper } from '../../../src/features/payments/statement';
-import { deferCaches } from '../../../src/shared/db/caches';
+import { deferCaches, settleDeferred } from '../../../src/shared/db/caches';
 import { putRows } from '../../../src/shared/db/rows';
 import { ledgerRows, openBooks, sumsBetween } from '../../support/ledger';
 
@@ -114,8 +114,9 @@ test('the caches wait through a long pull, and empty when the rows are purged', 
     deferCaches(tx);
     for (const [table, row] of rows) await putRows(tx, table, [row]);
   });
+  await other.setValue('unrelated', true);
   expect(await listLedger(other, {})).toEqual([]);
-  await other.transaction(() => {});
+  await settleDeferred(other);
   expect(await sumsBetween(other)).toMatchObject({ received: 14000, due: 486000 });
 
   await other.transaction(async (tx) => {

@@ -81,6 +81,7 @@ export const paymentTables = {
   stale_accounts: {
     sql: [
       'create table if not exists {stale_accounts} (clientId text)',
+      'create table if not exists {deferred_accounts} (clientId text primary key) without rowid',
       ...staleTriggers('documents', ownClient, `update of ${SETTLED_FROM}`),
       ...staleTriggers('payments', ownClient),
       ...staleTriggers('document_events', documentsClient),
