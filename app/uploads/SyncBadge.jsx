@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Button, Icon, Pill, Stack, Text } from '../../components/ui';
+import { Icon, Pill, Stack, Text } from '../../components/ui';
 import { t } from '../../src/i18n';
 import { themed, useTheme } from '../../theme';
 import { useOriginalStored, useUploadStanding } from './queries';
-import { useRetry } from './useRetry';
+import RetryButton from './RetryButton';
 
 const LOOKS = {
   local: { icon: 'smartphone', tone: 'neutral' },
@@ -21,7 +21,6 @@ const LOOKS = {
 export default function SyncBadge({ ownerId, labelled = false, style }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const retry = useRetry();
   const standing = useUploadStanding(ownerId);
   const elsewhere = standing?.state === 'elsewhere';
   const stored = useOriginalStored(ownerId, labelled && elsewhere);
@@ -37,13 +36,7 @@ export default function SyncBadge({ ownerId, labelled = false, style }) {
     return (
       <Stack row gap="sm" style={style}>
         <Pill icon={icon} tone={tone} label={label} />
-        {state === 'failed' && (
-          <Button
-            variant="secondary"
-            title={t('uploads.retry')}
-            onPress={() => retry({ ownerId, ...standing })}
-          />
-        )}
+        {state === 'failed' && <RetryButton ownerId={ownerId} problem={standing.problem} />}
       </Stack>
     );
   }

@@ -10,7 +10,7 @@ import { fileToRescue } from '../../src/shared/media/uploadQueue';
 import { useStore } from '../../src/shared/query/storeContext';
 import { themed } from '../../theme';
 import { sizeLabel } from './sizeLabel';
-import { useRetry } from './useRetry';
+import RetryButton from './RetryButton';
 
 const ICONS = { video: 'video', signature: 'edit-3' };
 
@@ -19,7 +19,6 @@ export default function UploadRow({ upload }) {
   const styles = useStyles();
   const store = useStore();
   const format = useFormat();
-  const retry = useRetry();
   const { ownerId, kind, projectName, since, state, problem, bytes, sentBytes } = upload;
   const title = [t(`uploads.kind.${kind}`), projectName].filter(Boolean).join(' · ');
 
@@ -48,13 +47,7 @@ export default function UploadRow({ upload }) {
             {t(`uploads.problem.${problem}`)}
           </Text>
           <Stack row>
-            <Button
-              variant="secondary"
-              icon="refresh-cw"
-              title={t('uploads.retry')}
-              onPress={() => retry(upload)}
-              style={styles.button}
-            />
+            <RetryButton ownerId={ownerId} problem={problem} style={styles.button} />
             <Button
               variant="secondary"
               icon="share"

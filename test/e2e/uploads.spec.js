@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { saveProject } from '../../src/features/projects/api';
+import { newOwner, sql } from '../support/accounts';
+import { sha256 } from '../support/device';
+import { storedKeys, syncWithFiles } from '../support/uploads';
+import { button, expect, inspect, signIn, test, text } from './support/app';
+import { finishCapture, takePhotos } from './support/capture';
+
+test('@screens a failed upload says so, can be shared, and goes up on Retry', async ({ page }) => {
+  const { login, store } = await newOwner();
+  const project = await saveProject(store, { name: 'Hail damage' });
+  await syncWithFiles(store);
+  let storageDown = true;
+  await page.route('**/storage/v1/object/media/**', (route) =>
+    storageDown ? route.abort() : route.continue(),
+  );
+
+  await signIn(page, login);
+  await text(page, 'Hail damage').click();
+  await button(page, 'Take photos').click();
+  await takePhotos(page);
+  await finishCapture(page);
+  await page.goto(`/projects/${project.id}`);
+  await expect(page.getByRole('img', { name: 'Upload failed' })).toBeVisible();
+  await inspect(page, 'upload-badge');
+
+  await page.getByRole('button', { name: /not sent/i }).click();
+  await expect(text(page, 'Photo · Hail damage')).toBeVisible();
+  await inspect(page, 'uploads-not-sent');
+  const saving = page.waitForEvent('download');
+  await button(page, 'Share').click();
+  const [shot] = await sql('select sha256 from evidence where project_id = $1', [project.id]);
+  expect(await sha256(await readFile(await (await saving).path()))).toBe(shot.sha256);
+
+  await button(page, 'Retry').hover();
+  await page.mouse.down();
+  storageDown = false;
+  await page.mouse.up();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('img', { name: 'Synced' })).toBeVisible();
+  expect(await storedKeys(store.workspaceId)).toHaveLength(4);
+});
