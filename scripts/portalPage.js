@@ -2,10 +2,11 @@ const { mkdirSync, readFileSync, rmSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
 const TEMPLATE = path.join(__dirname, 'portalPage.html');
-const PAGE = path.join(__dirname, '../public/portal.html');
+// Not .html, which many hosts redirect to /portal and then answer with the app's own page.
+const PAGE = path.join(__dirname, '../public/portal.htm');
 
 /**
- * Writes public/portal.html for this build's server. Expo copies `public` as it is, and the address
+ * Writes public/portal.htm for this build's server. Expo copies `public` as it is, and the address
  * cannot come from the link: anyone could then have the dashboard's origin show a page of their own.
  */
 function writePortalPage(server) {

@@ -148,7 +148,7 @@ test('@screens the web build shows the same portal where the function’s HTML i
   const invoice = await addInvoice(store, { evidenceIds: [ownerId], notes: TYPED });
   await syncWithFiles(store);
   const share = async (options) =>
-    `/portal.html#${tokenOf((await shareToPortal(store, invoice.id, options)).url)}`;
+    `/portal.htm#${tokenOf((await shareToPortal(store, invoice.id, options)).url)}`;
 
   // What hosted Supabase does to a function's page on its own domain.
   await page.route(/portal\?token=\w*$/, async (route) => {
@@ -181,7 +181,7 @@ test('@screens the web build shows the same portal where the function’s HTML i
   const politePages = [
     ['expired', () => page.reload(), 'This link has expired'],
     ['void', () => page.goto(reissued), 'This document was withdrawn'],
-    ['unknown', () => page.goto('/portal.html#1234'), 'We could not find this document'],
+    ['unknown', () => page.goto('/portal.htm#1234'), 'We could not find this document'],
   ];
   for (const [reason, open, name] of politePages) {
     await open();

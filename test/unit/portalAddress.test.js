@@ -5,9 +5,9 @@ const linkWith = (PORTAL_URL, SUPABASE_URL = HOSTED) =>
   portalAddress({ PORTAL_URL, SUPABASE_URL })('T');
 
 test.each([
-  ['https://app.example.com/portal.html', 'https://app.example.com/portal.html#T'],
-  ['https://app.example.com/portal', 'https://app.example.com/portal#T'],
-  [' https://app.example.com/ ', 'https://app.example.com/portal.html#T'],
+  ['https://app.example.com/portal.htm', 'https://app.example.com/portal.htm#T'],
+  ['https://app.example.com/portal', 'https://app.example.com/portal.htm#T'],
+  [' https://app.example.com/ ', 'https://app.example.com/portal.htm#T'],
   [
     'https://api.example.com/functions/v1/portal/',
     'https://api.example.com/functions/v1/portal?token=T',

@@ -1,5 +1,5 @@
 import { askUploadStates, sendFile } from './sendFile';
-import { clearStaleUploads, markUpload, nextUploads, readWifiOnly } from './uploadQueue';
+import { markUpload, nextUploads, readWifiOnly, requeueInterrupted } from './uploadQueue';
 
 const LANES = 3;
 const BATCH = 48;
@@ -51,7 +51,7 @@ export async function uploadPending(store, { isMetered = () => false, signal } =
     await Promise.all(Array.from({ length: LANES }, lane));
   }
 
-  await clearStaleUploads(store);
+  await requeueInterrupted(store);
   while (!stopped()) {
     const small = await waiting(false, BATCH);
     const batch = small.length || (await heldForWifi()) ? small : await waiting(true, BATCH);

@@ -37,12 +37,12 @@ export const markUpload = (store, file, syncState, { sentBytes = null, problem =
     ),
   );
 
-/** Clears `uploading` from files that were under way when the app last stopped. */
-export async function clearStaleUploads(store) {
-  const stale = `${UNSENT} and f.syncState = 'uploading'`;
-  if (!(await store.first(`select 1 from {files} f where ${stale}`))) return;
+/** Shows as waiting again whatever a lost connection, or the app's end, cut off. */
+export async function requeueInterrupted(store) {
+  const cutOff = `${UNSENT} and f.syncState != 'local' and coalesce(f.problem, 'interrupted') = 'interrupted'`;
+  if (!(await store.first(`select 1 from {files} f where ${cutOff}`))) return;
   await store.transaction((tx) =>
-    tx.run(`update {files} as f set syncState = 'local' where ${stale}`),
+    tx.run(`update {files} as f set syncState = 'local' where ${cutOff}`),
   );
 }
 

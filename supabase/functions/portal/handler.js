@@ -22,7 +22,7 @@ const PAGE_HEADERS = {
   'Content-Type': 'text/html; charset=utf-8',
   'X-Content-Type-Options': 'nosniff',
   'X-Robots-Tag': 'noindex',
-  // The page narrows `script-src` to its own script, with a policy that also holds in portal.html.
+  // The page narrows `script-src` to its own script, with a policy that also holds in portal.htm.
   'Content-Security-Policy':
     "default-src 'self'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; img-src 'self' data:; base-uri 'none'; frame-ancestors 'none'",
 };

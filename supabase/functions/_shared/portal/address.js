@@ -15,7 +15,7 @@ function usable(address) {
 }
 
 /**
- * Returns `token => link`. PORTAL_URL is the web build's portal page, or the function on a domain
+ * Returns `token => link`. PORTAL_URL is the web build's address, or the function on a domain
  * that serves HTML. Without it the function's own address is used, where that works.
  */
 export function portalAddress({ PORTAL_URL, SUPABASE_URL }) {
@@ -30,6 +30,6 @@ export function portalAddress({ PORTAL_URL, SUPABASE_URL }) {
   }
   const page = (url.origin + url.pathname).replace(/\/+$/, '');
   if (page.endsWith(FUNCTION_PATH)) return (token) => `${page}?token=${token}`;
-  // A fragment survives a static host's redirects and stays out of its logs.
-  return (token) => `${/\/portal(\.html)?$/.test(page) ? page : `${page}/portal.html`}#${token}`;
+  // A fragment stays out of a static host's logs.
+  return (token) => `${page.replace(/\/portal(\.html?)?$/, '')}/portal.htm#${token}`;
 }
