@@ -10,10 +10,10 @@ export const portal = {
     send: 'Send link',
     copy: 'Copy link',
     copied: 'Link copied',
-    replace: 'Replace link',
+    replace: 'Replace',
     replaceTitle: 'Replace the link?',
     replaceMessage: 'Every link sent so far stops working, those in e-mails too.',
-    replaceAction: 'Replace',
+    replaceAction: 'New link',
     replaced: 'New link ready',
   },
   mail: {

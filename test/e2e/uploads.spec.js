@@ -24,7 +24,7 @@ test('@screens a failed upload says so, can be shared, and goes up on Retry', as
   await expect(page.getByRole('img', { name: 'Upload failed' })).toBeVisible();
   await inspect(page, 'upload-badge');
 
-  await page.getByRole('button', { name: /not sent/i }).click();
+  await button(page, /^1 upload failed/).click();
   await expect(text(page, 'It is larger than the server accepts.')).toBeVisible();
   await inspect(page, 'uploads-not-sent');
   const saving = page.waitForEvent('download');

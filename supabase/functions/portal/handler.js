@@ -6,7 +6,6 @@
 import { rpc, serviceClient } from '../_shared/database.js';
 import { readBody, serve } from '../_shared/handler.js';
 import { MEDIA_BUCKET } from '../_shared/invoicing/objects.js';
-import { readShared } from '../_shared/portal/shared.js';
 import { Refusal, malformed } from '../_shared/refusal.js';
 import { portalPage } from './page.js';
 import { politePage } from './politePage.js';
@@ -31,8 +30,7 @@ const service = serviceClient();
 
 async function showPage(token) {
   try {
-    const html = portalPage(await readShared(service, token), token);
-    return new Response(html, { headers: PAGE_HEADERS });
+    return new Response(await portalPage(service, token), { headers: PAGE_HEADERS });
   } catch (error) {
     if (!(error instanceof Refusal)) console.error(error);
     const { status, hint } = error instanceof Refusal ? error : { status: 500, hint: 'failed' };

@@ -1,6 +1,8 @@
 import { markup, trusted } from '../_shared/invoicing/html.js';
 import { paletteOf } from '../_shared/invoicing/paper/colors.js';
 import { documentPage } from '../_shared/invoicing/paper/document.js';
+import { readSmallFile } from '../_shared/portal/files.js';
+import { readShared } from '../_shared/portal/shared.js';
 import { enlargePictures } from './browser/enlargePictures.js';
 import { reportViewing } from './browser/reportViewing.js';
 import { takeAnswer } from './browser/takeAnswer.js';
@@ -13,9 +15,9 @@ const SCRIPT = [reportViewing, enlargePictures, takeAnswer]
   .map((part) => `(${part})();`)
   .join('\n');
 
-function imagesOf({ files, evidence, settlement, look }, token) {
+async function imagesOf(service, shared, token) {
+  const { files, evidence, settlement, look } = shared;
   const address = (file) => file && `?token=${token}&file=${file.id}`;
-  const byId = (id) => address(files.find((file) => file.id === id));
   const copy = (item, variant) =>
     files.find((file) => file.ownerId === item.id && file.variant === variant);
 
@@ -27,18 +29,25 @@ function imagesOf({ files, evidence, settlement, look }, token) {
     return { src, href: stamped ? address(stamped) + (isVideo ? '#video' : '') : src };
   }
 
+  // In the page itself, because Storage may refuse to serve SVG as an image.
+  async function signature(id) {
+    const file = await readSmallFile(service, shared, id);
+    return file && `data:${file.mime};base64,${file.content.toString('base64')}`;
+  }
+
   return {
-    logo: byId(look.logoFileId),
-    signature: byId(settlement.document.signatureFileId),
-    signoff: byId(settlement.signoff?.signatureFileId),
+    logo: address(files.find((file) => file.id === look.logoFileId)),
+    signature: await signature(settlement.document.signatureFileId),
+    signoff: await signature(settlement.signoff?.signatureFileId),
     photos: Object.fromEntries(evidence.map((item) => [item.id, picture(item)])),
   };
 }
 
 /** The shared document, followed by the client's answer or the form for it. */
-export function portalPage(shared, token) {
+export async function portalPage(service, token) {
+  const shared = await readShared(service, token);
   const { settlement, look, dayAt } = shared;
-  const images = imagesOf(shared, token);
+  const images = await imagesOf(service, shared, token);
   // At noon of the contractor's day, whatever this server's time zone.
   const signoff = settlement.signoff && {
     ...settlement.signoff,

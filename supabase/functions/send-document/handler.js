@@ -1,27 +1,21 @@
 // E-mails a document's portal link: `{ documentId, utcOffsetMinutes, to, message }`. It changes no
 // status. The device records the sending once this has succeeded.
-import { Buffer } from 'node:buffer';
 import { serviceClient } from '../_shared/database.js';
 import { serveCalls } from '../_shared/handler.js';
 import { isEmail } from '../_shared/invoicing/email.js';
 import { LIMITS } from '../_shared/invoicing/limits.js';
-import { MEDIA_BUCKET, objectKey } from '../_shared/invoicing/objects.js';
 import { documentEmail } from '../_shared/invoicing/paper/email.js';
 import { sendMail } from '../_shared/mail.js';
+import { readSmallFile } from '../_shared/portal/files.js';
 import { issueLink } from '../_shared/portal/link.js';
 import { readShared } from '../_shared/portal/shared.js';
 import { readText } from '../_shared/text.js';
 
 /** Attached rather than linked: mail readers block remote pictures, and signed links expire. */
-async function logoAttachment(service, { files, look, link }) {
-  const logo = files.find((file) => file.id === look.logoFileId);
-  if (!logo) return null;
-  const { data, error } = await service.storage
-    .from(MEDIA_BUCKET)
-    .download(objectKey(link.workspaceId, logo));
-  if (error) throw error;
-  const filename = logo.mime === 'image/png' ? 'logo.png' : 'logo.jpg';
-  return { cid: 'logo', filename, content: Buffer.from(await data.arrayBuffer()) };
+async function logoAttachment(service, shared) {
+  const logo = await readSmallFile(service, shared, shared.look.logoFileId);
+  const filename = logo?.mime === 'image/png' ? 'logo.png' : 'logo.jpg';
+  return logo && { cid: 'logo', filename, content: logo.content };
 }
 
 /** The document as it will stand once this sending is recorded. */
