@@ -1,6 +1,7 @@
 import { MEDIA_BUCKET, PARTS_BUCKET, objectKey, partKey } from '#invoicing/objects.js';
 import { shareToPortal } from '../../src/features/portal/api';
 import { saveProject } from '../../src/features/projects/api';
+import { setAssignments } from '../../src/features/team/assignments';
 import { fileOf } from '../../src/shared/media/localFiles';
 import { uploadPending } from '../../src/shared/media/uploadPending';
 import { fileToRescue, listUploads } from '../../src/shared/media/uploadQueue';
@@ -172,4 +173,20 @@ test('a worker uploads their own, and keeps under "Not sent" what their removal 
   const rescued = await fileToRescue(leaver.store, photo.id);
   expect(rescued.variant).toBe('original');
   expect(await leaver.store.files.exists(rescued.localPath)).toBe(true);
+});
+
+test('a worker taken off a project finishes their own upload, but cannot fetch it back', async () => {
+  const { store, supabase } = await newWorker(owner, { projectIds: [project.id] });
+  const clips = [await addClip(store, project.id, 1000), await addClip(store, project.id, 5 * MIB)];
+  await syncOnce(store);
+  await setAssignments(owner.store, [
+    { projectId: project.id, memberId: store.memberId, assigned: false },
+  ]);
+  await syncOnce(owner.store);
+
+  await syncWithFiles(store);
+  for (const file of clips) {
+    expect(await storedKeys(owner.store.workspaceId)).toContain(keyOf(file));
+    expect(await canRead(supabase, MEDIA_BUCKET, keyOf(file))).toBe(false);
+  }
 });

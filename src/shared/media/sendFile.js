@@ -18,7 +18,7 @@ const problem = (code, cause) => new Refusal(t(`uploads.problem.${code}`), { cod
 
 /**
  * What the server has of these files, by id: `{ stored, mayUpload, parts }`. A file that the caller
- * cannot see is left out. Asking first means that no byte is sent twice or sent only to be refused,
+ * has no access to is left out. Asking first means that no byte is sent twice or sent only to be refused,
  * and Storage's own refusals cannot be told from an expired token.
  */
 export const askUploadStates = (store, files) =>
