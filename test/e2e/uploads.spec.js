@@ -6,12 +6,14 @@ import { storedKeys, syncWithFiles } from '../support/uploads';
 import { button, expect, inspect, signIn, test, text } from './support/app';
 import { finishCapture, takePhotos } from './support/capture';
 
+const ORIGINAL = '**/storage/v1/object/media/*/evidence/*/original-*';
+
 test('@screens a failed upload says so, can be shared, and goes up on Retry', async ({ page }) => {
   const { login, store } = await newOwner();
   const project = await saveProject(store, { name: 'Hail damage' });
   await syncWithFiles(store);
   // A project whose upload limit is set too low.
-  await page.route('**/storage/v1/object/media/*/evidence/*/original-*', (route) =>
+  await page.route(ORIGINAL, (route) =>
     route.fulfill({ status: 400, json: { statusCode: '413', message: 'Payload too large' } }),
   );
 
@@ -33,7 +35,14 @@ test('@screens a failed upload says so, can be shared, and goes up on Retry', as
   expect(await sha256(await readFile(await (await saving).path()))).toBe(shot.sha256);
 
   await page.unrouteAll();
+  let hold;
+  const held = new Promise((resolve) => (hold = resolve));
+  await page.route(ORIGINAL, (route) => hold(route));
   await button(page, 'Retry').click();
+  await expect(page.getByRole('progressbar', { name: 'Photo · Hail damage' })).toBeVisible();
+  await inspect(page, 'uploads-waiting');
+  await (await held).continue();
+  await page.unrouteAll();
   await button(page, 'Back').click();
   await expect(page.getByRole('img', { name: 'Synced' })).toBeVisible();
   expect(await storedKeys(store.workspaceId)).toHaveLength(4);

@@ -40,7 +40,7 @@ function startSupabase(secrets) {
     spawnSync('docker', ['info'], { stdio: 'ignore' }).status === 0 ? IN_DOCKER : ON_HOST;
   cli(['stop', '--no-backup']);
   startMailSink(setup.sinkHost, (port) => {
-    const mail = { SMTP_PORT: String(port), SMTP_FROM: 'mail@ridgebook.example' };
+    const mail = { SMTP_PORT: String(port), SMTP_FROM: 'Ridgebook <mail@ridgebook.example>' };
     cli(setup.start, { env: { ...process.env, ...setup.secrets, ...mail, ...secrets } });
     return supabaseStatus().API_URL;
   });

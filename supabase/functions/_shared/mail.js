@@ -10,7 +10,7 @@ const TIMEOUTS = { connectionTimeout: 4000, greetingTimeout: 4000, socketTimeout
 const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 /** The operator's SMTP settings. Refuses, naming the missing one, if e-mail is not set up. */
-export function mailSettings() {
+function mailSettings() {
   const setting = (name) => Deno.env.get(`SMTP_${name}`)?.trim();
   const missing = ['HOST', 'FROM'].find((name) => !setting(name));
   if (missing) {
@@ -20,7 +20,9 @@ export function mailSettings() {
   const port = Number(setting('PORT') || TLS_PORT);
   const auth = setting('USER') ? { user: setting('USER'), pass: setting('PASSWORD') } : undefined;
   const security = { secure: port === TLS_PORT, requireTLS: Boolean(auth) };
-  return { from: setting('FROM'), server: { host: setting('HOST'), port, auth, ...security } };
+  // The sender's name is always the business's, so `Name <address>` counts as its address.
+  const from = setting('FROM').replace(/^.*<|>$/g, '');
+  return { from, server: { host: setting('HOST'), port, auth, ...security } };
 }
 
 function refusalOf(error, to) {
