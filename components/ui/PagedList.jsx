@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
+import VirtualList from '../../lib/VirtualList';
 import { t } from '../../src/i18n';
 import { usePullToSync } from '../../src/shared/sync/usePullToSync';
 import { themed } from '../../theme';
@@ -25,7 +25,7 @@ export default function PagedList({ query, renderRow, header, empty, filtered, a
   };
   return (
     <>
-      <FlashList
+      <VirtualList
         data={query.data}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => renderRow(item, index)}
@@ -35,7 +35,6 @@ export default function PagedList({ query, renderRow, header, empty, filtered, a
           <Loaded query={query}>{() => <Empty {...(filtered ? noMatches : empty)} />}</Loaded>
         }
         onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...usePullToSync()}
