@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { agingBucket, dueDateOf } from '#invoicing/dates.js';
+import { agingBucket, dueDateOf, isDay } from '#invoicing/dates.js';
 import { decimalText, parseDecimal } from '#invoicing/decimals.js';
 import { LIMITS } from '#invoicing/limits.js';
 import { amountText, moneyLabel, parseAmount } from '#invoicing/money.js';
@@ -90,4 +90,10 @@ test('due dates and aging count calendar days, across a clock change too', () =>
   expect([-1, 0, 1, 30, 31, 60, 61, 90, 91, 900].map(bucketAfter).join(' ')).toBe(
     'current current 1-30 1-30 31-60 31-60 61-90 61-90 90+ 90+',
   );
+});
+
+test('a year typed with two digits, or a day that does not exist, is no date', () => {
+  expect(['0027-03-01', '2027-02-29', '20277-03-01', '2028-02-29'].filter(isDay)).toEqual([
+    '2028-02-29',
+  ]);
 });

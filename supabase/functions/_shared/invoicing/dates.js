@@ -10,7 +10,8 @@ export const AGING_BUCKETS = ['current', '1-30', '31-60', '61-90', '90+'];
 /** The day on which an instant falls in this device's time zone. */
 export const dayOf = (instant) => lightFormat(new Date(instant), 'yyyy-MM-dd');
 
-export const isDay = (text) => /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+/** A year typed as 27 reaches us as 0027, so only 1900 to 2099 count. */
+export const isDay = (text) => /^(19|20)\d\d-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 
 export const dueDateOf = (issueDate, termsDays) => dayOf(addDays(parseISO(issueDate), termsDays));
 
