@@ -13,7 +13,7 @@ config.cacheVersion += JSON.stringify(appConfig());
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [
   ...[config.resolver.blockList].flat(),
-  /[\\/](\.cache|test-results|bench[\\/]node_modules)[\\/]/,
+  /[\\/](\.cache|test-results|bench[\\/]peers)[\\/]/,
 ];
 
 // BILLING_ADAPTER names the module that sells plans in this build; see docs/plans.md.
