@@ -1,25 +1,21 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT } from '../support/scratch';
+import { buildWebRelease, exportApp } from '../support/builds';
+import { scratchFolder } from '../support/scratch';
 
-const OUTPUT = path.join(ROOT, '.cache/release');
+const [phones, web] = [scratchFolder(), scratchFolder()];
 
 const filesOf = (platform, ending) => {
-  const folder = path.join(OUTPUT, '_expo/static/js', platform);
+  const folder = path.join(platform === 'web' ? web : phones, '_expo/static/js', platform);
   return readdirSync(folder)
     .filter((name) => name.endsWith(ending))
     .map((name) => readFileSync(path.join(folder, name), 'utf8'));
 };
 
 beforeAll(() => {
-  const { BILLING_ADAPTER, EXPO_PUBLIC_SUPABASE_URL, EXPO_PUBLIC_SUPABASE_KEY, NODE_ENV, ...env } =
-    process.env;
-  const flags = ['--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT];
-  execFileSync('npx', ['expo', 'export', ...flags], {
-    cwd: ROOT,
-    env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
-  });
+  const platforms = ['--platform', 'ios', '--platform', 'android'];
+  exportApp(phones, [...platforms, '--no-bytecode', '--no-minify', '--source-maps']);
+  buildWebRelease(web, ['--source-maps']);
 }, 900_000);
 
 describe.each(['ios', 'android', 'web'])('the %s release bundle', (platform) => {

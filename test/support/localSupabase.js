@@ -1,5 +1,6 @@
 // Starts and describes the Supabase that the CLI runs on this computer.
 const { execFileSync, spawnSync } = require('node:child_process');
+const { bareEnvironment } = require('./builds');
 const { startMailSink } = require('./mailSink');
 const { ROOT } = require('./scratch');
 
@@ -51,10 +52,7 @@ function startSupabase(secrets) {
 function appEnvironment() {
   const { API_URL, ANON_KEY } = supabaseStatus();
   return {
-    ...process.env,
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_NO_DOTENV: '1',
+    ...bareEnvironment(),
     EXPO_PUBLIC_SUPABASE_URL: API_URL,
     EXPO_PUBLIC_SUPABASE_KEY: ANON_KEY,
     BILLING_ADAPTER: 'dev/billingFake.js',

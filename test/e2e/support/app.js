@@ -89,13 +89,17 @@ export async function choosePlan(page, plan) {
   await page.getByRole('tab').first().click();
 }
 
-/** Signs up and creates a workspace through the screens. Resolves to the login. */
-export async function startWorkspace(page, { plan, name = 'Summit Roofing', taxRate = '' } = {}) {
-  const login = await signUp(page);
+export async function createWorkspace(page, { name = 'Summit Roofing', taxRate = '' } = {}) {
   await field(page, 'Business name').fill(name);
   await field(page, 'Tax rate').fill(taxRate);
   await button(page, 'Create workspace').click();
   await expect(tab(page, 'More')).toBeVisible();
+}
+
+/** Signs up and creates a workspace through the screens. Resolves to the login. */
+export async function startWorkspace(page, { plan, ...details } = {}) {
+  const login = await signUp(page);
+  await createWorkspace(page, details);
   if (plan) await choosePlan(page, plan);
   return login;
 }
@@ -110,7 +114,12 @@ const VIEWS = [
 
 /** Fails on a serious axe finding. With SCREENSHOTS set to a folder, also saves the screen in each view. */
 export async function inspect(page, name) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('iframe')
+    // react-native-web takes the role from a sheet that another one covers.
+    .exclude('[aria-modal]:not([role])')
+    .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html}`)).toEqual([]);
   if (!process.env.SCREENSHOTS) return;

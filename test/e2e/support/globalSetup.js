@@ -1,20 +1,13 @@
-const { execFileSync } = require('node:child_process');
-const path = require('node:path');
+const { TEST_BUILD, exportApp } = require('../../support/builds');
 const { appEnvironment, startSupabase } = require('../../support/localSupabase');
-const { ROOT } = require('../../support/scratch');
 const { serveFolder } = require('../../support/staticServer');
 
 /** Starts Supabase, then builds and serves the app, unless APP_URL names one that is running. */
 module.exports = async () => {
   if (process.env.APP_URL) return undefined;
   startSupabase();
-  const folder = path.join(ROOT, '.cache/web');
-  execFileSync(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', folder],
-    { cwd: ROOT, env: appEnvironment() },
-  );
-  const { url, close } = await serveFolder(folder);
+  exportApp(TEST_BUILD, ['--platform', 'web', '--no-minify'], appEnvironment());
+  const { url, close } = await serveFolder(TEST_BUILD);
   process.env.APP_URL = url;
   return close;
 };
