@@ -1,5 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
+import { withoutPageRule } from '#invoicing/paper/page.js';
 import { sheetOf } from '#invoicing/paper/sizes.js';
 import { shareAs } from './shareSheet';
 
@@ -10,7 +12,8 @@ export async function sharePdf({ html, name, paper }) {
   const sheet = sheetOf(paper);
   const margin = points(sheet.margin);
   const { uri } = await printToFileAsync({
-    html,
+    // Android takes its margins from the page rule and iOS from `margins`, to which WebKit may add.
+    html: Platform.OS === 'ios' ? withoutPageRule(html) : html,
     width: points(sheet.width),
     height: points(sheet.height),
     margins: { top: margin, right: margin, bottom: margin, left: margin },

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sheetOf } from '#invoicing/paper/sizes.js';
+import { PREVIEW_GUTTER, sheetOf } from '#invoicing/paper/sizes.js';
 import { t } from '../../src/i18n';
 
-export default function HtmlPage({ html, paper }) {
+export default function HtmlPage({ html, paper, reveal }) {
   const [room, setRoom] = useState(null);
   const [page, setPage] = useState(null);
 
@@ -12,7 +12,9 @@ export default function HtmlPage({ html, paper }) {
     if (!page) return;
     const { head, body } = new DOMParser().parseFromString(html, 'text/html');
     page.documentElement.replaceChildren(head, body);
-  }, [page, html]);
+    const part = reveal && page.querySelector(reveal);
+    if (part) page.defaultView.scrollTo(0, part.offsetTop - 2 * PREVIEW_GUTTER);
+  }, [page, html, reveal]);
 
   const scale = room && Math.min(1, room.width / sheetOf(paper).previewWidth);
   return (

@@ -41,7 +41,7 @@ export const branding = {
     large: 'Large',
     blank: 'This image is blank. Choose one that shows your logo.',
     tiny: 'This image is small, so it prints at its own size to stay sharp. A larger file can print larger.',
-    light: 'This logo is light, so it prints on your main color.',
+    light: 'This logo is light, so it prints on a dark ground.',
     notArrived: 'The logo has not arrived on this device yet.',
   },
   color: {

@@ -10,4 +10,27 @@ jest.mock('expo-print', () => ({
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+// It runs an injected script, so `source.html` is always the page that would be on screen.
+jest.mock('react-native-webview', () => {
+  const React = jest.requireActual('react');
+  const { runInNewContext } = jest.requireActual('node:vm');
+  const { createElement: element } = React;
+  function WebView({ ref, source, onLoad, ...props }) {
+    const [swapped, setSwapped] = React.useState(null);
+    const page = {
+      DOMParser: function DOMParser() {
+        this.parseFromString = (html) => ({ head: { html } });
+      },
+      document: {
+        documentElement: { replaceChildren: (head) => setSwapped(head) },
+        querySelector: () => null,
+      },
+    };
+    React.useImperativeHandle(ref, () => ({
+      injectJavaScript: (script) => runInNewContext(script, page),
+    }));
+    React.useEffect(() => onLoad?.(), [onLoad]);
+    return element('WebView', { ...props, source: swapped ?? source });
+  }
+  return { WebView };
+});
