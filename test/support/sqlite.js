@@ -24,6 +24,7 @@ export function openNodeSqlite(file = ':memory:') {
     exec: plain((sql) => void db.exec(sql)),
     all: plain((sql, params) => Array.from(db.prepare(sql).all(bind(params)))),
     run: plain((sql, params) => db.prepare(sql).run(bind(params)).changes),
+    returnsRows: plain((sql) => db.prepare(sql).reader),
     close: plain(() => void db.close()),
   };
 }

@@ -3,7 +3,9 @@ import { create } from 'zustand';
 import { PlanRefusal, Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
 
-const DISK_FULL = /quota|disk is full|no space left|ENOSPC|not enough space|out of space/i;
+// In a browser that is out of quota, SQLite reports an I/O error.
+const DISK_FULL =
+  /quota|disk I\/O error|disk is full|no space left|ENOSPC|enough space|out of space/i;
 
 export const useOverlays = create(() => ({
   toast: null,

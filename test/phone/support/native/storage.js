@@ -8,8 +8,13 @@ jest.mock('expo-sqlite', () => ({
       .openNodeSqlite(`${phone.folder}/${name}`);
     return {
       execAsync: sqlite.exec,
-      getAllAsync: sqlite.all,
-      runAsync: async (sql, params) => ({ changes: await sqlite.run(sql, params) }),
+      prepareAsync: async (sql) => ({
+        executeAsync: async (params) =>
+          (await sqlite.returnsRows(sql))
+            ? { getAllAsync: () => sqlite.all(sql, params) }
+            : { changes: await sqlite.run(sql, params) },
+        finalizeAsync: async () => undefined,
+      }),
       closeAsync: sqlite.close,
     };
   },
