@@ -65,10 +65,8 @@ export function openDarkroom(store, tools) {
   }
 
   // A clip that will not open is sealed all the same; stamping it then reports the failure.
-  const measure = ({ type }, path) =>
-    type === 'video'
-      ? measureVideo(store, tools, path).catch((error) => console.warn('Clip not measured', error))
-      : null;
+  const measureClip = (path) =>
+    measureVideo(store, tools, path).catch((error) => console.warn('Clip not measured', error));
 
   function fail(id, error) {
     if (!(error instanceof Refusal)) console.warn('Evidence not stamped', error);
@@ -76,7 +74,7 @@ export function openDarkroom(store, tools) {
   }
 
   const sealLeftover = (id) =>
-    inLine(STILLS, () => recoverShot(store, id).then(() => sealShot(store, id, { measure })));
+    inLine(STILLS, () => recoverShot(store, id).then(() => sealShot(store, id, { measureClip })));
 
   function develop(id, seal = sealLeftover) {
     if (running.has(id)) return running.get(id);
@@ -112,7 +110,7 @@ export function openDarkroom(store, tools) {
       const saved = kept.then((size) => commitShot(store, { ...shot, ...size }));
       develop(shot.id, () =>
         kept.then(
-          () => saved.then(() => sealShot(store, shot.id, { place, measure })),
+          () => saved.then(() => sealShot(store, shot.id, { place, measureClip })),
           // The caller hears of this failure; all that is left here is to tidy up.
           () => store.files.remove(originalPathOf(store, shot)),
         ),

@@ -2,6 +2,7 @@
 // for the next to run after a restart.
 import { derivedId } from '../../shared/db/ids';
 import { pathOf } from '../../shared/media/localFiles';
+import { readImageHeader } from './imageHeader';
 import { UNAVAILABLE } from './place';
 
 const originalIdOf = (evidenceId) => derivedId(evidenceId, 'original');
@@ -54,16 +55,22 @@ export async function recoverShot(store, id) {
   await ((await store.files.exists(path)) ? commitShot(store, shot) : store.files.remove(path));
 }
 
+async function examine(store, path) {
+  const bytes = await store.files.read(path);
+  const { width, height } = readImageHeader(bytes);
+  return { width, height, sha256: await store.sha256(bytes) };
+}
+
 /**
  * Records the original's hash and the place, which fixes both for good and releases the rows to
- * sync. `place` may be a promise. `measure(evidence, path)` resolves to further columns.
+ * sync. `place` may be a promise. `measureClip(path)` resolves to a video's size columns.
  */
-export async function sealShot(store, id, { place, measure }) {
+export async function sealShot(store, id, { place, measureClip }) {
   const evidence = await store.get('evidence', id);
   if (!evidence || evidence.sha256) return;
   const original = await store.get('files', originalIdOf(id));
-  const sha256 = await store.sha256(await store.files.read(original.localPath));
-  const size = await measure(evidence, original.localPath);
+  const { sha256, ...photoSize } = await examine(store, original.localPath);
+  const size = evidence.type === 'video' ? await measureClip(original.localPath) : photoSize;
   const found = evidence.locationState ? null : await (place ?? UNAVAILABLE);
 
   await store.write(async (tx) => {
