@@ -53,12 +53,13 @@ export const sync = {
   notices: {
     title: 'To review',
     lost: 'Replaced by a newer edit',
-    lostMessage: 'This was also edited on another device, and that edit was kept.',
+    lostMessage:
+      'This also changed on another device, and that version was kept. Choose which to use.',
     undone: 'Undone. %{reason}',
     undoneMessage: 'The server refused this, so it was undone on this device.',
     mine: 'Yours',
-    theirs: 'Kept',
-    restore: 'Use my version',
+    theirs: 'Other device',
+    restore: 'Use what I chose',
     restored: 'Your version is back',
     dismiss: 'Dismiss',
     dismissAll: 'Dismiss all',

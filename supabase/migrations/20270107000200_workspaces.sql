@@ -86,6 +86,12 @@ begin
     where member_id in (select private.own_members()) and deleted_at is null;
 end $$;
 
+-- The server's id for one of the caller's devices, which no other user can pass off as their own.
+create function private.device_of(p_device_id uuid) returns uuid
+language sql stable security definer set search_path = '' as $$
+  select md5(concat(auth.uid(), p_device_id))::uuid
+$$;
+
 create function private.require_caller() returns uuid
 language plpgsql stable set search_path = '' as $$
 declare caller uuid := private.caller_id();

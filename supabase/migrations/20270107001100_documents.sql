@@ -34,6 +34,7 @@ alter table public.documents
   add foreign key (workspace_id, source_estimate_id) references public.documents (workspace_id, id);
 create index on public.documents (client_id);
 create index on public.documents (project_id);
+create index on public.documents using gin (evidence_ids);
 create index on public.documents (source_estimate_id) where source_estimate_id is not null;
 create index on public.documents (signature_file_id) where signature_file_id is not null;
 

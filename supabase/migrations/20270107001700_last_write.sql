@@ -70,6 +70,17 @@ begin
 
   before := private.read_row(target.name, row_id);
   if (before ->> 'workspace_id')::uuid <> p_writer.workspace_id then before := null; end if;
+  last_device := before ->> 'device_id';
+  last_edit := before ->> 'edited_at';
+
+  -- A change that was refused at first can come again after a later one, which has made it moot.
+  if last_device = p_writer.device_id and p_change -> 'sequence' < before -> 'device_sequence'
+    and base is distinct from last_edit
+  then
+    perform private.update_row(target.name, row_id, '{}');
+    return;
+  end if;
+
   perform private.check_write(p_writer, target.name, sent, before);
 
   if before is null then
@@ -81,14 +92,15 @@ begin
     return;
   end if;
 
-  last_device := before ->> 'device_id';
-  last_edit := before ->> 'edited_at';
   wins := case
     when target.mode = 'append' then false
     -- Of two conversions of one estimate, the first stands: it may have been sent already.
     when target.name = 'documents' and base is null then false
-    when last_device = p_writer.device_id then p_change -> 'sequence' > before -> 'device_sequence'
-    else edited >= last_edit or base = last_edit end;
+    else edited >= last_edit or base = last_edit or last_device = p_writer.device_id end;
+  -- What the client signed stands over any edit.
+  if wins and target.name = 'documents' then
+    wins := not exists (select from public.signoffs where document_id = row_id);
+  end if;
 
   if wins is not true then
     -- A new revision sends the standing version back to the device.
@@ -96,15 +108,17 @@ begin
     if target.mode = 'edit' then
       perform private.report_lost_edit(p_writer.workspace_id, p_writer.device_id, target.name, row_id);
     end if;
-  elsif target.name = 'tasks' and p_writer.role <> 'admin' then
-    -- A worker only ticks a task, so the rest of their copy neither counts nor undoes an admin's edit.
-    perform private.update_row(target.name, row_id,
-      stamps || jsonb_build_object('done', sent -> 'done', 'done_at', sent -> 'done_at'));
-  else
-    if last_device <> p_writer.device_id then
-      stamps := stamps || jsonb_build_object(
-        'device_edits', private.supersede_edits(p_writer, target.name, before, base));
-    end if;
-    perform private.update_row(target.name, row_id, sent || stamps);
+    return;
   end if;
+
+  -- A worker only ticks a task, so the rest of their copy neither counts nor undoes an admin's edit.
+  if target.name = 'tasks' and p_writer.role <> 'admin' then
+    sent := jsonb_build_object('done', sent -> 'done', 'done_at', sent -> 'done_at');
+    base := last_edit;
+  end if;
+  if last_device <> p_writer.device_id then
+    stamps := stamps || jsonb_build_object(
+      'device_edits', private.supersede_edits(p_writer, target.name, before, base));
+  end if;
+  perform private.update_row(target.name, row_id, sent || stamps);
 end $$;

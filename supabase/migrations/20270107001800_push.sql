@@ -80,7 +80,7 @@ begin
   -- A stranger must not take the lock, and a member may have been removed while waiting for it.
   perform private.require_member(p_workspace_id);
   perform private.lock_workspace(p_workspace_id);
-  writer := private.writer_for(p_workspace_id, p_device_id, p_sent_at);
+  writer := private.writer_for(p_workspace_id, private.device_of(p_device_id), p_sent_at);
 
   for save, repeated in
     select value, (select true from private.applied_saves
@@ -89,8 +89,7 @@ begin
   loop
     continue when repeated;
     begin
-      for at in 0 .. jsonb_array_length(save -> 'changes') - 1 loop
-        change := save -> 'changes' -> at;
+      for change in select jsonb_array_elements(save -> 'changes') loop
         perform private.apply_change(writer, change, save -> 'imported' = 'true');
       end loop;
       set constraints all immediate;

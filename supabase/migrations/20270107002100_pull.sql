@@ -22,7 +22,7 @@ create function private.edits_lost(p_workspace_id uuid, p_device_id uuid, p_afte
 returns json language sql stable security definer set search_path = '' as $$
   select coalesce(json_agg(json_build_object('table', table_name, 'id', row_id, 'revision', revision)), '[]')
   from private.lost_edits
-  where workspace_id = p_workspace_id and device_id = p_device_id
+  where workspace_id = p_workspace_id and device_id = private.device_of(p_device_id)
     and revision > p_after and revision <= p_until
 $$;
 
@@ -71,7 +71,9 @@ end $$;
 -- Keeps the member's last sync, and ends a downgrade's grace for a device that knows the new plan.
 create function private.note_contact(p_workspace_id uuid, p_device_id uuid, p_known_plan text)
 returns void language plpgsql security definer set search_path = '' as $$
-declare member public.members := private.require_member(p_workspace_id);
+declare
+  member public.members := private.require_member(p_workspace_id);
+  device uuid := private.device_of(p_device_id);
 begin
   -- Every admin pulls this row, so it is not written at each poll.
   if (member.last_sync_at > now() - interval '2 minutes') is not true then
@@ -79,9 +81,9 @@ begin
     update public.members set last_sync_at = now() where id = member.id;
   end if;
 
-  update private.lapsed_plans set informed_devices = informed_devices || p_device_id
+  update private.lapsed_plans set informed_devices = informed_devices || device
   where workspace_id = p_workspace_id and honored_until > now()
-    and p_device_id is not null and p_device_id <> all (informed_devices)
+    and device <> all (informed_devices)
     and p_known_plan = (select plan from public.workspaces where id = p_workspace_id);
 end $$;
 

@@ -149,13 +149,15 @@ test('@screens the Sync screen explains a refusal, a lost edit and an ended sign
   await button(sheet(page), 'Discard').click();
 
   await button(page, /^Client · Dana Reyes/).click();
-  await expect(sheet(page)).toContainText('PhoneYours555 0142Kept555 0199');
+  await expect(radio(sheet(page), /^555 0142/)).toBeChecked();
+  await expect(radio(sheet(page), /^4 Elm Street/)).toBeChecked();
   await inspect(page, 'sync-lost-edit');
-  await button(sheet(page), 'Use my version').click();
+  await button(sheet(page), 'Use what I chose').click();
   await expect
     .poll(() => syncOnce(store).then(() => columnOf(store, 'clients', 'phone')))
     .toEqual(['555 0142']);
   await expect(text(page, 'Up to date')).toBeVisible();
+  expect(await columnOf(store, 'clients', 'address')).toEqual(['4 Elm Street']);
   expect(await columnOf(store, 'inventory_items', 'name')).toEqual(['Roof cement']);
 
   await page.evaluate((key) => localStorage.removeItem(key), SESSION_KEY);

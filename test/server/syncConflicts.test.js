@@ -10,7 +10,7 @@ import { discardSave, retrySave } from '../../src/shared/sync/refusals';
 import { syncOnce } from '../../src/shared/sync/syncOnce';
 import { newOwner } from '../support/accounts';
 import { columnOf, secondDevice, syncInOrder } from '../support/devices';
-import { addInvoice } from '../support/documents';
+import { addInvoice, signOff } from '../support/documents';
 import { addTinyPhoto } from '../support/simulation/actions';
 
 const MINUTE_MS = 60_000;
@@ -52,7 +52,7 @@ describe.each([
         [{ key: 'name', mine: 'Dana R.', theirs: 'Dana Reyes' }],
       ]);
 
-      await restoreLostEdit(phone.store, (await listDescribedNotices(phone.store))[0]);
+      await restoreLostEdit(phone.store, (await listDescribedNotices(phone.store))[0], ['name']);
       await syncInOrder(phone, office);
       expect(await columnOf(office.store, 'clients', 'name')).toEqual(['Dana R.']);
       expect([await lostFields(phone), await lostFields(office)]).toEqual([[], []]);
@@ -84,6 +84,16 @@ test('everyone whose edit a stale device replaces is told', async () => {
   await syncInOrder(office, stale, phone, office);
   const told = await Promise.all([phone, office, stale].map(lostFields));
   expect(told.map((notices) => notices.length)).toEqual([1, 1, 0]);
+});
+
+test('an edit of a document that was signed meanwhile loses, and its author is told', async () => {
+  const [phone, office] = await twoDevices();
+  const invoice = await addInvoice(phone.store);
+  await syncInOrder(phone, office);
+  await signOff(phone.store, invoice);
+  await saveDocument(office.store, { id: invoice.id, notes: 'Side gate' });
+  await syncInOrder(phone, office);
+  expect(await lostFields(office)).toEqual([[{ key: 'notes', mine: 'Side gate', theirs: null }]]);
 });
 
 test('a pull leaves an edit made meanwhile, and still brings the number', async () => {

@@ -106,10 +106,10 @@ async function describeNotice(reader, notice) {
 export const listDescribedNotices = async (reader, page) =>
   Promise.all((await listNotices(reader, page)).map((notice) => describeNotice(reader, notice)));
 
-/** Makes a lost edit again, as a new one that is subject to every rule. */
-export async function restoreLostEdit(store, { id, entity, entityId, mine, theirs }) {
+/** Puts back the fields `keys` of a lost edit, as a new edit that is subject to every rule. */
+export async function restoreLostEdit(store, { id, entity, entityId, mine }, keys) {
   const values = Object.fromEntries(
-    differingFields(entity, mine, theirs).map((key) => [key, mine[key]]),
+    keys.flatMap((key) => (key === 'done' ? [key, 'doneAt'] : key)).map((key) => [key, mine[key]]),
   );
   if (entity === 'documents') await saveDocument(store, { id: entityId, ...values });
   else await store.write((tx) => tx.update(entity, entityId, values));

@@ -1,11 +1,13 @@
 // A notice tells the user of work that did not stand. `lost` is an edit that a newer one replaced,
 // and `undone` a save that was taken back after a refusal. An edit is only `contested` until the
 // pull has ended and its rival is here to compare it with.
+import { AMONG } from '../db/caches/accountRows';
 import { tables } from '../db/tables';
 import { sameValue } from '../db/validate';
 
 const ADD =
   'insert into {sync_notices} (kind, entity, entityId, mine, reason) values (?, ?, ?, ?, ?)';
+const QUEUED = 'select 1 from {outbox} where entityId = n.entityId and entity = n.entity';
 
 /** The fields that a user can edit and that differ. Of a time, only whether it is set counts. */
 export const differingFields = (entity, mine, theirs) =>
@@ -21,18 +23,26 @@ export const noteUndone = (tx, { entity, entityId, payload }, reason) =>
 
 /** Keeps this device's version of a row before the pull replaces it. */
 export async function noteContested(tx, { table, id }) {
-  // A later edit that is still queued carries this one with it.
-  const covered = await tx.first(
-    `select 1 from {outbox} where entityId = ? and entity = ? union all
-     select 1 from {sync_notices} where kind = 'contested' and entityId = ? and entity = ?`,
-    [id, table, id, table],
+  const noted = await tx.first(
+    "select 1 from {sync_notices} where kind = 'contested' and entityId = ? and entity = ?",
+    [id, table],
   );
-  const mine = !covered && (await tx.get(table, id));
+  const mine = !noted && (await tx.get(table, id));
   if (mine) await tx.run(ADD, ['contested', table, id, JSON.stringify(mine), null]);
 }
 
+/** An edit that goes up carries the earlier ones with it. If it loses, the server says so again. */
+export const dropContested = (tx, groupIds) =>
+  tx.run(
+    `delete from {sync_notices} as n where kind = 'contested' and exists (${QUEUED} and groupId ${AMONG})`,
+    [JSON.stringify(groupIds)],
+  );
+
 export async function settleContested(tx) {
-  for (const notice of await tx.all("select * from {sync_notices} where kind = 'contested'")) {
+  const decided = await tx.all(
+    `select * from {sync_notices} n where kind = 'contested' and not exists (${QUEUED})`,
+  );
+  for (const notice of decided) {
     const theirs = await tx.get(notice.entity, notice.entityId);
     if (theirs && differingFields(notice.entity, JSON.parse(notice.mine), theirs).length) {
       await tx.run("update {sync_notices} set kind = 'lost', theirs = ? where id = ?", [

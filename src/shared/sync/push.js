@@ -1,6 +1,7 @@
 import { readAccess } from '../access/access';
 import { AMONG } from '../db/caches/accountRows';
 import { callRpc } from '../server/callServer';
+import { dropContested } from './notices';
 import { lastSendable } from './outbox';
 import { keepRefusal } from './refusals';
 import { syncValues } from './syncValues';
@@ -78,6 +79,10 @@ async function send(store, deviceId, { saves, bytes }) {
 async function settle(tx, saves, refused) {
   const refusedIds = new Set(refused.map((refusal) => refusal.id));
   const done = saves.filter((save) => !refusedIds.has(save.id));
+  await dropContested(
+    tx,
+    done.map((save) => save.id),
+  );
   await tx.run(`delete from {outbox} where groupId ${AMONG}`, [idsOf(done)]);
   await countAttempt(tx, refused);
   // Newest first, which is the order to undo them in.
