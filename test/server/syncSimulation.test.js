@@ -25,7 +25,7 @@ test.each(seeds)('three devices converge and lose nothing: seed %i', async (seed
     expect(Object.keys(server).filter((table) => !server[table].length)).toEqual([]);
     for (const { store } of world.phones) expect(await unsentCount(store)).toBe(0);
     await checks.expectConverged(server, world);
-    await checks.expectNothingLost(server, world.phones, world.history());
+    await checks.expectNothingLost(server, world.phones, await world.history());
     await checks.expectSoundBooks(server, workspaceId);
   } catch (error) {
     console.log(`Seed ${seed}: ${world.story.join('; ')}`);

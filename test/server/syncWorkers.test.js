@@ -1,4 +1,4 @@
-import { moveEvidence } from '../../src/features/evidence/api';
+import { moveEvidence, tagEvidence } from '../../src/features/evidence/api';
 import { recordPayment } from '../../src/features/payments/api';
 import { saveProject } from '../../src/features/projects/api';
 import { listRefused, readRefusedSave } from '../../src/features/sync/api';
@@ -95,11 +95,47 @@ test('evidence moved out of a worker’s projects leaves their device, unless on
   await moveEvidence(owner.store, [uploaded.id, waiting.id], oak);
   await syncInOrder(owner, worker);
   expect(await columnOf(worker.store, 'evidence', 'id')).toEqual([waiting.id]);
+  expect(await columnOf(worker.store, 'evidence', 'projectId')).not.toContain(elm);
   expect(await storedFiles(worker)).toHaveLength(1);
 
   await moveEvidence(owner.store, [uploaded.id], elm);
   await syncInOrder(owner, worker);
   expect(await columnOf(worker.store, 'files', 'ownerId')).toContain(uploaded.id);
+});
+
+test('files that arrive ahead of their evidence survive a change of projects in mid-pull', async () => {
+  let pagesLeft = Infinity;
+  const { owner, worker, elm, oak, assign } = await crew({
+    fetch: (url, request) =>
+      /p_until/.test(request.body) && pagesLeft-- <= 0
+        ? Promise.reject(new TypeError('Cut'))
+        : fetch(url, request),
+  });
+  const photo = await addTinyPhoto(owner.store, elm);
+  await syncOnce(owner.store);
+  await tagEvidence(owner.store, [photo.id], 'before');
+  await syncOnce(owner.store);
+
+  pagesLeft = 1;
+  await expect(syncOnce(worker.store, { pace: { pageRows: 1, lanes: 1 } })).rejects.toThrow();
+  expect(await columnOf(worker.store, 'files', 'ownerId')).toEqual([photo.id]);
+  expect(await columnOf(worker.store, 'evidence', 'id')).toEqual([]);
+
+  await assign(oak, true);
+  await syncOnce(worker.store);
+  expect(await columnOf(worker.store, 'files', 'ownerId')).toEqual([photo.id]);
+});
+
+test('a photo that a worker moved out of a lost project while offline goes up by itself', async () => {
+  const { worker, elm, oak, assign } = await crew();
+  await assign(oak, true);
+  await syncOnce(worker.store);
+  await moveEvidence(worker.store, [(await addTinyPhoto(worker.store, elm)).id], oak);
+  await assign(elm, false);
+  await syncOnce(worker.store);
+  await uploadPending(worker.store);
+  expect(await columnOf(worker.store, 'evidence', 'projectId')).toEqual([oak]);
+  expect(await unsentCount(worker.store)).toBe(0);
 });
 
 test('a worker’s tick does not undo an admin’s edit of the task', async () => {

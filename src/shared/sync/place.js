@@ -3,6 +3,7 @@
 //   mark      every visible row up to this revision is stored here, but for those of `owed`
 //   told      lost edits up to this revision have been reported; unlike the mark, it survives a reset
 //   owed      projects that a worker has gained, whose older rows are still to come
+//   paged     the last pull came in pages, so a file may be here ahead of its evidence
 //   shape     the tables and columns that the mark holds for
 //   role, projects, plan, overSeatLimit   as the server last gave them
 import { planHas } from '#invoicing/plans.js';
@@ -17,7 +18,7 @@ const SHAPE = Object.values(tables)
   .map(({ name, columns }) => `${name}:${Object.keys(columns).length}`)
   .join();
 
-const START = { mark: 0, told: 0, owed: [], projects: null };
+const START = { mark: 0, told: 0, owed: [], paged: false, projects: null };
 
 export const readPlace = async (reader) => (await syncValues(reader).getValue('place')) ?? START;
 
@@ -46,10 +47,12 @@ function placeUnder(place, { head, role, projects, plan, overSeatLimit }) {
   // A mark past the head means that the server was restored from a backup.
   const holds = role === place.role && place.shape === SHAPE && place.mark <= head;
   const mark = holds ? place.mark : 0;
-  const lacks = (id) => place.owed.includes(id) || !place.projects.includes(id);
+  // A purge takes a file that is ahead of its evidence for one of a lost project.
+  const unsure = place.paged && !sameValue(projects, place.projects);
+  const lacks = (id) => unsure || place.owed.includes(id) || !place.projects.includes(id);
   const owed = mark && projects ? projects.filter(lacks) : [];
   const told = Math.min(place.told, head);
-  return { mark, told, owed, projects, shape: SHAPE, role, plan, overSeatLimit };
+  return { ...place, mark, told, owed, projects, shape: SHAPE, role, plan, overSeatLimit };
 }
 
 /** Follows the standing that came with a reply. Resolves to the place as it is then. */

@@ -4,7 +4,7 @@ import { correctClock } from './clock';
 import { noteContested } from './notices';
 import { pageReader } from './pageReader';
 import { adoptStanding, readPlace, sameView, savePlace } from './place';
-import { finishPurge, purgeEvidence } from './purge';
+import { markDeparted, sweep } from './purge';
 import { storePage } from './storePage';
 
 export const FULL_PACE = { pageRows: 3000, lanes: 4 };
@@ -31,18 +31,17 @@ async function walk(store, { deviceId, knownPlan, pace = FULL_PACE, onProgress }
       ...range,
     });
 
-  async function keep(replies) {
-    const purged = [];
-    await store.transaction(async (tx) => {
-      if (first.pages.length) deferCaches(tx);
+  const keep = (replies) =>
+    store.transaction(async (tx) => {
+      const paged = first.pages.length > 0;
+      if (paged) deferCaches(tx);
+      if (paged || !projects) await savePlace(tx, { paged });
       for (const reply of replies) {
         if (!projects) await advance(tx, reply);
         await storePage(tx, reply.tables);
-        if (reply.departed.length) purged.push(await purgeEvidence(tx, reply.departed));
+        if (reply.departed.length) await markDeparted(tx, reply.departed);
       }
     });
-    if (purged.length) await finishPurge(store, purged.flat());
-  }
 
   const before = await readPlace(store);
   const after = projects ? 0 : before.mark;
@@ -74,7 +73,9 @@ async function walk(store, { deviceId, knownPlan, pace = FULL_PACE, onProgress }
 export async function pull(store, options) {
   for (;;) {
     const standing = await walk(store, options);
-    const { owed } = await readPlace(store);
-    if (standing && (!owed.length || (await walk(store, options, owed)))) return standing;
+    const { owed, projects } = await readPlace(store);
+    if (!standing || (owed.length && !(await walk(store, options, owed)))) continue;
+    if (projects) await sweep(store, projects);
+    return standing;
   }
 }

@@ -45,8 +45,8 @@ async function drop(tx, name, condition, params = []) {
   );
 }
 
-function dropOrphanFiles(tx) {
-  const orphaned = tables.files.columns.ownerTable.options.map(
+function dropOrphanFiles(tx, owners) {
+  const orphaned = owners.map(
     (owner) => `(ownerTable = '${owner}' and ownerId not in (select id from {${owner}}))`,
   );
   return deleteFileRows(tx, `(${orphaned.join(' or ')}) and ownerId not ${OWNS_UNSENT_FILE}`);
@@ -75,11 +75,35 @@ export async function purge(tx, projects) {
     await drop(tx, table.name, ...hiddenRows(table, tx.memberId, projects));
   }
   await tx.run('delete from {document_drafts}');
-  return dropOrphanFiles(tx);
+  const owners = tables.files.columns.ownerTable.options;
+  return dropOrphanFiles(
+    tx,
+    owners.filter((owner) => !projects || tables[owner].audience !== 'all'),
+  );
 }
 
-/** Drops evidence that has moved out of this worker's projects. Resolves like `purge`. */
-export async function purgeEvidence(tx, ids) {
-  await drop(tx, 'evidence', `id ${AMONG}`, [JSON.stringify(ids)]);
-  return dropOrphanFiles(tx);
+/** Takes evidence that has moved out of this worker's projects off their screens, for `sweep`. */
+export async function markDeparted(tx, ids) {
+  const params = [JSON.stringify(ids)];
+  await tx.run(`update {evidence} set projectId = '' where id ${AMONG}`, params);
+  await tx.run(
+    `update {outbox} set previous = json_set(previous, '$.projectId', '')
+     where entity = 'evidence' and entityId ${AMONG}`,
+    params,
+  );
+}
+
+/** After a pull: removes the evidence outside a worker's `projects` that holds no unsent work. */
+export async function sweep(store, projects) {
+  const params = [JSON.stringify(projects)];
+  const spare = `select id from {evidence} where projectId not ${AMONG} and id not ${OWNS_UNSENT_FILE}
+    and id not in (select entityId from {outbox})`;
+  if (!(await store.first(`${spare} limit 1`, params))) return;
+
+  const paths = await store.transaction(async (tx) => {
+    const found = await deleteFileRows(tx, `ownerId in (${spare})`, params);
+    await drop(tx, 'evidence', `id in (${spare})`, params);
+    return found;
+  });
+  await finishPurge(store, paths);
 }

@@ -72,24 +72,29 @@ export async function expectConverged(server, { admins, worker }) {
   );
 }
 
-/** Each typed value still stands, was replaced by someone who saw it, or is in a lost-edit notice. */
-function expectEditsAccountedFor(server, sent, notices) {
+/**
+ * Each typed value still stands, was replaced by someone who saw it, or is in a lost-edit notice.
+ * A worker is told nothing about evidence that they may no longer see.
+ */
+function expectEditsAccountedFor(server, { queued, sent, purged }, notices) {
   const typedIn = (value) => JSON.stringify(value).match(/typed \d+ /g) ?? [];
-  const typedBy = ({ payload, previous }) =>
-    typedIn(payload).filter((text) => !typedIn(previous).includes(text));
-  const edits = sent.filter(({ entity }) => tables[entity].mode === 'edit');
+  const onlyIn = (one, other) => typedIn(one).filter((text) => !typedIn(other).includes(text));
+  const edits = sent.filter(
+    ({ entity, entityId }) => tables[entity].mode === 'edit' && !idsOf(purged).includes(entityId),
+  );
   const accounted = new Set([
     ...edits.flatMap(({ entity, entityId }) =>
       typedIn(server[entity].find(({ id }) => id === entityId)),
     ),
-    ...edits.flatMap(({ payload, previous }) => typedBy({ payload: previous, previous: payload })),
+    ...queued.flatMap(({ payload, previous }) => onlyIn(previous, payload)),
     ...notices.flatMap(({ mine }) => typedIn(mine)),
   ]);
-  expect(edits.flatMap(typedBy).filter((text) => !accounted.has(text))).toEqual([]);
+  const typed = edits.flatMap(({ payload, previous }) => onlyIn(payload, previous));
+  expect(typed.filter((text) => !accounted.has(text))).toEqual([]);
 }
 
 /** `queued` is every entry that any device ever put in its outbox, and `discarded` their users' say. */
-export async function expectNothingLost(server, phones, { queued, discarded }) {
+export async function expectNothingLost(server, phones, { queued, purged, discarded }) {
   const notices = (await Promise.all(phones.map(({ store }) => listNotices(store)))).flat();
   const undone = notices.filter(({ kind }) => kind === 'undone').map(({ entityId }) => entityId);
   const sent = queued.filter(
@@ -111,7 +116,7 @@ export async function expectNothingLost(server, phones, { queued, discarded }) {
   }
   const logged = server.activity_entries.filter(({ entityType }) => entityType !== 'members');
   expect(idsOf(logged)).toEqual(idsOf(sent.filter(({ activity }) => activity)));
-  expectEditsAccountedFor(server, sent, notices);
+  expectEditsAccountedFor(server, { queued, sent, purged }, notices);
 }
 
 export async function expectSoundBooks(server, workspaceId) {

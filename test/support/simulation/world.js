@@ -19,6 +19,17 @@ const DAY_MS = 86_400_000;
 const CLOCK_ERRORS = [-DAY_MS, 0, DAY_MS];
 const NETWORK_FAILURES = ['offline', 'server'];
 
+// Copies each outbox entry as it is queued, and notes the evidence that a worker loses sight of.
+const WITNESS = `
+  create table ever_queued as select * from {outbox};
+  create trigger queueing after insert on {outbox}
+    begin insert into ever_queued select * from {outbox} where seq = new.seq; end;
+  create table ever_purged (id text);
+  create trigger purging after delete on {evidence}
+    begin insert into ever_purged values (old.id); end;
+  create trigger hiding after update of previous on {outbox} when new.previous is null
+    begin insert into ever_purged values (new.entityId); end;`;
+
 /** An account whose requests go through `link.send`, which each world replaces. */
 export async function linkedAccount() {
   const link = { send: fetch };
@@ -27,7 +38,7 @@ export async function linkedAccount() {
 
 export async function openWorld(seed, accounts) {
   const random = seededRandom(seed);
-  const [queued, discarded, story, strays] = [new Map(), new Set(), [], []];
+  const [discarded, story, strays] = [new Set(), [], []];
   let typed = 0;
 
   const phones = [];
@@ -37,12 +48,6 @@ export async function openWorld(seed, accounts) {
     );
   }
   const [owner, office, worker] = phones;
-
-  async function noteQueued({ store }) {
-    for (const entry of await store.all('select * from {outbox}')) {
-      if (!queued.has(entry.id)) queued.set(entry.id, entry);
-    }
-  }
 
   async function act(phone, name) {
     const { store } = phone;
@@ -61,7 +66,6 @@ export async function openWorld(seed, accounts) {
     } catch (error) {
       if (!(error instanceof Refusal) || name) throw error;
     }
-    await noteQueued(phone);
   }
 
   const badLink = (phone) => async (url, request) => {
@@ -105,7 +109,6 @@ export async function openWorld(seed, accounts) {
   async function assignWorker(projectId) {
     const memberId = worker.store.memberId;
     await setAssignments(owner.store, [{ projectId, memberId, assigned: true }]);
-    await noteQueued(owner);
   }
 
   async function syncAll() {
@@ -132,11 +135,17 @@ export async function openWorld(seed, accounts) {
     admins: [owner, office],
     worker,
     story,
-    history: () => ({ queued: [...queued.values()], discarded }),
+
+    async history() {
+      const read = async (table) =>
+        (await Promise.all(phones.map(({ store }) => store.all(`select * from ${table}`)))).flat();
+      return { queued: await read('ever_queued'), purged: await read('ever_purged'), discarded };
+    },
 
     async begin() {
       const business = { name: 'Summit Roofing', currency: 'USD', taxRate: '0' };
       owner.store = await createWorkspace(owner.device, owner.user, business);
+      await owner.store.transaction((tx) => tx.exec(WITNESS));
       await setPlan(owner.store.workspaceId, 'premium');
       await syncOnce(owner.store);
       for (const name of OPENING) await act(owner, name);
@@ -144,6 +153,7 @@ export async function openWorld(seed, accounts) {
         const role = phone === office ? 'admin' : 'field';
         const { inviteCode: code } = await invite(owner, phone.login.email, role);
         phone.store = await joinWorkspace(phone.device, { code, name: phone.name });
+        await phone.store.transaction((tx) => tx.exec(WITNESS));
       }
       await assignWorker((await owner.store.first('select projectId from {evidence}')).projectId);
       await syncAll();
