@@ -1,7 +1,12 @@
 import { moveEvidence, tagEvidence } from '../../src/features/evidence/api';
 import { recordPayment } from '../../src/features/payments/api';
 import { saveProject } from '../../src/features/projects/api';
-import { listRefused, readRefusedSave } from '../../src/features/sync/api';
+import {
+  listDescribedNotices,
+  listRefused,
+  readRefusedSave,
+  restoreLostEdit,
+} from '../../src/features/sync/api';
 import { saveTask, setTaskDone } from '../../src/features/tasks/api';
 import { removeMember, setRole } from '../../src/features/team/api';
 import { setAssignments } from '../../src/features/team/assignments';
@@ -145,6 +150,25 @@ test('a worker’s tick does not undo an admin’s edit of the task', async () =
   await saveTask(owner.store, { id, title: 'Tarp the north side' });
   await syncOnce(owner.store);
   await setTaskDone(worker.store, id, true);
+  await syncInOrder(worker, owner);
+  expect(await owner.store.get('tasks', id)).toMatchObject({
+    title: 'Tarp the north side',
+    done: true,
+  });
+});
+
+test('a tick that loses to a later edit of the task can be put back, and is all that is offered', async () => {
+  const { owner, worker, elm } = await crew();
+  const { id } = await saveTask(owner.store, { projectId: elm, title: 'Tarp' });
+  await syncInOrder(owner, worker);
+  worker.store.clock.offsetMs -= 60_000;
+  await setTaskDone(worker.store, id, true);
+  await saveTask(owner.store, { id, title: 'Tarp the north side' });
+  await syncInOrder(owner, worker);
+
+  const [notice] = await listDescribedNotices(worker.store);
+  expect(notice.fields).toEqual([{ key: 'done', mine: true, theirs: false }]);
+  await restoreLostEdit(worker.store, notice, ['done']);
   await syncInOrder(worker, owner);
   expect(await owner.store.get('tasks', id)).toMatchObject({
     title: 'Tarp the north side',

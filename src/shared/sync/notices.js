@@ -1,6 +1,7 @@
 // A notice tells the user of work that did not stand. `lost` is an edit that a newer one replaced,
 // and `undone` a save that was taken back after a refusal. An edit is only `contested` until the
 // pull has ended and its rival is here to compare it with.
+import { readAccess } from '../access/access';
 import { AMONG } from '../db/caches/accountRows';
 import { tables } from '../db/tables';
 import { sameValue } from '../db/validate';
@@ -38,14 +39,26 @@ export const dropContested = (tx, groupIds) =>
     [JSON.stringify(groupIds)],
   );
 
+/** A worker cannot have edited the fields that only admins may, so those are no loss of theirs. */
+async function ownVersion(tx, { entity, mine }, theirs) {
+  const held = JSON.parse(mine);
+  if ((await readAccess(tx)).isAdmin) return held;
+  const own = Object.entries(held).filter(([key, value]) =>
+    tables[entity].workerMay?.({ ...theirs, [key]: value }, theirs, tx.memberId),
+  );
+  return { ...theirs, ...Object.fromEntries(own) };
+}
+
 export async function settleContested(tx) {
   const decided = await tx.all(
     `select * from {sync_notices} n where kind = 'contested' and not exists (${QUEUED})`,
   );
   for (const notice of decided) {
     const theirs = await tx.get(notice.entity, notice.entityId);
-    if (theirs && differingFields(notice.entity, JSON.parse(notice.mine), theirs).length) {
-      await tx.run("update {sync_notices} set kind = 'lost', theirs = ? where id = ?", [
+    const mine = theirs && (await ownVersion(tx, notice, theirs));
+    if (mine && differingFields(notice.entity, mine, theirs).length) {
+      await tx.run("update {sync_notices} set kind = 'lost', mine = ?, theirs = ? where id = ?", [
+        JSON.stringify(mine),
         JSON.stringify(theirs),
         notice.id,
       ]);
