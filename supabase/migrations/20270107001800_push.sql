@@ -27,29 +27,6 @@ create function private.refusal_of(
   end
 $$;
 
--- Logs each change under its own id, with the caller as its actor. The device words the entry, and
--- may leave out only those of lesser rows, such as a file or a further stroke on a photo.
-create function private.log_changes(p_writer private.writer, p_saves jsonb[]) returns void
-language sql set search_path = '' as $$
-  insert into public.activity_entries
-    (id, workspace_id, created_at, edited_at, created_by, entity_type, entity_id, action, label, amount)
-  select change.id, p_writer.workspace_id, at, at, p_writer.member_id, "table", ("row" ->> 'id')::uuid,
-    coalesce(left(activity ->> 'action', 40), case
-      when "row" ->> 'deleted_at' is not null then 'deleted'
-      when base is null then 'created' else 'edited' end),
-    left(activity ->> 'label', 200),
-    jsonb_path_query_first(activity, '$.amount ? (@.abs() <= 99999999999)')::bigint
-  from unnest(p_saves) save,
-    jsonb_to_recordset(save -> 'changes')
-      change (id uuid, "table" text, "row" jsonb, base text, activity jsonb),
-    least(("row" ->> 'edited_at')::timestamptz, clock_timestamp()) at
-  where activity is not null or "row" ->> 'deleted_at' is not null or case
-    when "table" = 'evidence' then base is null
-    when "table" in ('payments', 'document_events') then not save @? '$.changes.activity.action'
-    else "table" not in ('files', 'inventory_prices', 'business_settings') end
-  on conflict do nothing
-$$;
-
 create function private.writer_for(p_workspace_id uuid, p_device_id uuid, p_sent_at timestamptz)
 returns private.writer language plpgsql set search_path = '' as $$
 declare
@@ -73,7 +50,9 @@ declare
   save jsonb;
   change jsonb;
   repeated boolean;
-  applied jsonb[] := '{}';
+  applied uuid[] := '{}';
+  logged jsonb[] := '{}';
+  logged_before integer;
   refused jsonb[] := '{}';
   state text; message text; hint text; detail text; violated text;
 begin
@@ -88,26 +67,32 @@ begin
     from jsonb_array_elements(p_saves)
   loop
     continue when repeated;
+    logged_before := cardinality(logged);
     begin
       for change in select jsonb_array_elements(save -> 'changes') loop
+        if jsonb_typeof(change -> 'activity') = 'object'
+          or private.logged_elsewhere(writer, save, change, logged) is not true
+        then
+          logged := array_append(logged, change);
+        end if;
         perform private.apply_change(writer, change, save -> 'imported' = 'true');
       end loop;
       set constraints all immediate;
       set constraints all deferred;
-      applied := array_append(applied, save);
+      applied := array_append(applied, (save ->> 'id')::uuid);
     exception when others then
       get stacked diagnostics state = returned_sqlstate, message = message_text,
         hint = pg_exception_hint, detail = pg_exception_detail, violated = constraint_name;
       -- Deadlocks and the server's own troubles are no fault of the save: the device tries again.
       if left(state, 2) not in ('PT', 'P0', '22', '23', '54') then raise; end if;
+      logged := logged[:logged_before];
       refused := array_append(refused, private.refusal_of(state, message, hint, detail, violated)
         || jsonb_build_object('id', save -> 'id'));
     end;
   end loop;
 
-  perform private.log_changes(writer, applied);
-  insert into private.applied_saves
-  select distinct p_workspace_id, (done ->> 'id')::uuid from unnest(applied) done;
+  perform private.log_changes(writer, logged);
+  insert into private.applied_saves select p_workspace_id, unnest(applied);
 
   return jsonb_build_object('refused', refused,
     'unnumbered', writer.role = 'admin' and private.awaits_numbers(p_workspace_id));
