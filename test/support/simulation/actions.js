@@ -34,6 +34,8 @@ export async function addTinyPhoto(store, projectId) {
   });
 }
 
+const STOCKED = 'id in (select place from {stock_levels})';
+
 const mark = (text) => ({ type: 'text', x: 0.5, y: 0.5, text });
 
 export const WORKER_ACTIONS = {
@@ -42,8 +44,10 @@ export const WORKER_ACTIONS = {
     evidence.describeEvidence(store, await any('evidence'), { note: text() }),
   async drawOnPhoto({ store, any, text }) {
     const id = await any('evidence');
+    let marks = [];
     for (const log of [true, false, false]) {
-      await evidence.saveMarks(store, id, [mark(text())], { log });
+      marks = [...marks, mark(text())];
+      await evidence.saveMarks(store, id, marks, { log });
     }
   },
   movePhoto: async ({ store, any }) =>
@@ -55,7 +59,7 @@ export const WORKER_ACTIONS = {
     moveStock(store, {
       reason: 'use',
       itemId: await any('inventory_items'),
-      fromProjectId: await any('projects', 'id in (select place from {stock_levels})'),
+      fromProjectId: await any('projects', STOCKED),
       quantity: '3.5',
     }),
 };
@@ -114,6 +118,10 @@ export const ADMIN_ACTIONS = {
     payments.reversePayment(store, await any('payments', "kind = 'payment' and id = groupId"), {
       reason: 'mistake',
     }),
+  correct: async ({ store, any, random }) =>
+    payments.correctPayment(store, await any('payments', "kind = 'payment' and id = groupId"), {
+      amount: 100 + random.below(15_000),
+    }),
 
   async spend({ store, any, random, text }) {
     const expense = { category: 'travel', amount: 4200, spentOn: store.today(), vendor: text() };
@@ -138,6 +146,21 @@ export const ADMIN_ACTIONS = {
       itemId: await any('inventory_items'),
       toProjectId: await any('projects'),
       quantity: '5',
+    }),
+  transferStock: async ({ store, any, random }) =>
+    moveStock(store, {
+      reason: 'transfer',
+      itemId: await any('inventory_items'),
+      fromProjectId: await any('projects', STOCKED),
+      toProjectId: random.chance(0.5) ? await any('projects') : null,
+      quantity: '2',
+    }),
+  countStock: async ({ store, any, random }) =>
+    moveStock(store, {
+      reason: 'adjust',
+      itemId: await any('inventory_items'),
+      toProjectId: await any('projects', STOCKED),
+      quantity: String(random.below(8)),
     }),
 };
 

@@ -106,6 +106,17 @@ export async function openWorld(seed, accounts) {
     }
   }
 
+  async function actAndDie(phone) {
+    phone.stepsLeft = random.below(25);
+    try {
+      await act(phone);
+    } catch (error) {
+      if (!(error instanceof PowerCut)) throw error;
+    }
+    story.push(`${phone.name}: restart`);
+    await phone.restart();
+  }
+
   async function assignWorker(projectId) {
     const memberId = worker.store.memberId;
     await setAssignments(owner.store, [{ projectId, memberId, assigned: true }]);
@@ -164,7 +175,8 @@ export async function openWorld(seed, accounts) {
       const phone = random.pick(phones);
       if (random.chance(0.02)) phone.clockErrorMs = random.pick(CLOCK_ERRORS);
       if (random.chance(0.1)) await strays.shift()?.();
-      await (random.chance(0.25) ? syncBadly(phone) : act(phone));
+      if (random.chance(0.25)) await syncBadly(phone);
+      else await (random.chance(0.05) ? actAndDie(phone) : act(phone));
     },
 
     /** The signal comes back, and everyone clears their Sync screen. */
