@@ -55,6 +55,17 @@ test('a lone mark before three digits is a thousand only when it is the localeâ€
   expect(parseAmount('1,234', 'de-DE').error).toMatch(/ambiguous/);
 });
 
+test.each(['1,5000', '15,0000', '2500,000', '$1,0000'])('%s is no decimal in en-US', (text) => {
+  expect(parseAmount(text, 'en-US').error).toMatch(/commas and points/);
+  expect(parseDecimal(text, 'en-US', 6).error).toMatch(/commas and points/);
+  expect(parseAmount(text.replace(',', '.'), 'de-DE').error).toMatch(/commas and points/);
+});
+
+test('a unit price keeps its decimals on a keypad that has only a comma', () => {
+  expect(parseDecimal('33,4567', 'en-US', 6)).toEqual({ value: '33.4567' });
+  expect(parseDecimal('0,125', 'en-US', 6)).toEqual({ value: '0.125' });
+});
+
 test('any amount or quantity that the app shows reads back unchanged', () => {
   const amounts = fc.integer({ min: -LIMITS.amount, max: LIMITS.amount });
   fc.assert(

@@ -3,6 +3,8 @@ import Big from 'big.js';
 const CURRENCY = String.raw`(?:[A-Z]{0,2}[$€£¥₹₽₴₺₪₱₦฿]|usd|cad|aud|nzd|eur|gbp|chf|mxn|sek|dkk|nok|pln|zar|inr|kr\.?|zł|kč)`;
 const AT_EDGES = new RegExp(String.raw`^([-+]?)\s*${CURRENCY}\s*|\s*${CURRENCY}$`, 'gi');
 const THOUSANDS = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
+// "1,5000" and "2500,000" are more likely thousands with the mark out of place than 1.50 and 2,500.
+const SLIPPED_THOUSANDS = /^[1-9]\d*[.,](\d{3}|\d{3,}0)$/;
 const UNREADABLE = { error: 'Check the commas and points: this does not read as one number.' };
 
 const marksByLocale = new Map();
@@ -62,6 +64,7 @@ export function parseDecimal(text, locale, maxDecimals) {
   if (/[1-9]/.test(fraction.slice(maxDecimals))) {
     return { error: maxDecimals ? `Use at most ${maxDecimals} decimals.` : 'Use a whole number.' };
   }
+  if (mark === marksOf(locale).group && SLIPPED_THOUSANDS.test(digits)) return UNREADABLE;
   const size = Big(`0${whole.replace(/\D/g, '')}.${fraction}0`);
   return { value: (sign === '-' && !size.eq(0) ? size.neg() : size).toFixed() };
 }
