@@ -68,6 +68,11 @@ test('100.00 and then 120.00 pay an invoice of 220.00 @check-06 @screens', async
   await seeOutcome(page, 'Change due', '$50.00');
   await seeOutcome(page, 'Balance after', '$120.00');
   await inspect(page, 'payment-cash');
+  const today = await field(page, 'Date').inputValue();
+  await field(page, 'Date').pressSequentially('010527');
+  await button(page, 'Save payment').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'four-digit year' })).toBeVisible();
+  await field(page, 'Date').fill(today);
   await button(page, 'Save payment').evaluate((save) => [save.click(), save.click()]);
   await see(page, 'Partially paid');
   await see(page, 'Balance $120.00');

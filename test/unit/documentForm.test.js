@@ -42,6 +42,8 @@ test.each([
   ['999,999,999.99', inLine({ unitPrice: '999999999,99' }), inLine({ unitPrice: '1000000000' })],
   ['at most 4 decimals', { taxRate: '8,1234 %' }, { taxRate: '8,12345' }],
   ['up to 100', { depositPercent: '100' }, { depositPercent: '100,01' }],
+  ['four-digit year', { issueDate: '1900-01-01' }, { issueDate: '0027-03-01' }],
+  ['to 2099', { issueDate: '2099-12-31' }, { issueDate: '2207-03-01' }],
   ['up to 3,650', { termsDays: '3650' }, { termsDays: '3651' }],
   ['10,000 characters', { notes: 'n'.repeat(10_000) }, { notes: 'n'.repeat(10_001) }],
   [
