@@ -17,7 +17,7 @@ const LISTS = [
 const BEHIND = {
   outstanding: { list: 'invoices', status: 'unpaid' },
   overdue: { list: 'invoices', status: 'overdue' },
-  received: { list: 'payments', status: undefined },
+  received: { list: 'payments', status: undefined, period: 'month' },
 };
 
 export default function MoneyScreen({ navigation, route: { params } }) {
@@ -36,7 +36,7 @@ export default function MoneyScreen({ navigation, route: { params } }) {
         label={t('documents.show')}
         options={LISTS}
         value={value}
-        onChange={(list) => navigation.setParams({ list, status: undefined })}
+        onChange={(list) => navigation.setParams({ list, status: undefined, period: undefined })}
       />
     </>
   );
@@ -58,7 +58,11 @@ export default function MoneyScreen({ navigation, route: { params } }) {
           onStatus={(status) => navigation.setParams({ status })}
         />
       ) : (
-        <LedgerList header={header} />
+        <LedgerList
+          header={header}
+          period={params?.period}
+          onPeriod={(period) => navigation.setParams({ period })}
+        />
       )}
     </Screen>
   );

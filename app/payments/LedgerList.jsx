@@ -1,22 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ListColumns, PagedList } from '../../components/ui';
+import { PERIODS } from '../../src/features/payments/periods';
 import { useLedgerPages, useLedgerState } from '../../src/features/payments/queries';
 import { t } from '../../src/i18n';
 import EntryCard from './entry/EntryCard';
 import EntrySheet from './entry/EntrySheet';
 import LedgerFilters from './LedgerFilters';
 
-const EVERYTHING = { search: '', period: 'all', method: null };
+const EVERYTHING = { search: '', method: null };
 
 /** Every entry of every client, newest first, under the Money tab's `header`. */
-export default function LedgerList({ header }) {
+export default function LedgerList({ header, period, onPeriod }) {
   const navigation = useNavigation();
   const [chosen, setChosen] = useState({});
   const [openId, setOpenId] = useState(null);
   const { used, flagged } = useLedgerState().data ?? {};
-  const filter = { ...EVERYTHING, ...chosen, flagged: Boolean(chosen.flagged && flagged) };
+  const filter = {
+    ...EVERYTHING,
+    ...chosen,
+    period: PERIODS.includes(period) ? period : 'all',
+    flagged: Boolean(chosen.flagged && flagged),
+  };
   const entries = useLedgerPages(filter);
+
+  function choose(next) {
+    setChosen(next);
+    if (next.period !== filter.period) onPeriod(next.period);
+  }
 
   const record = {
     title: t('payments.record'),
@@ -37,9 +48,7 @@ export default function LedgerList({ header }) {
   const top = (
     <>
       {header}
-      {Boolean(used) && (
-        <LedgerFilters filter={filter} flaggedCount={flagged} onChange={setChosen} />
-      )}
+      {Boolean(used) && <LedgerFilters filter={filter} flaggedCount={flagged} onChange={choose} />}
       {entries.data?.length > 0 && (
         <ListColumns
           title={t('clients.one')}
