@@ -203,6 +203,7 @@ export const payments = {
     invoiced: 'Invoiced',
     received: 'Received',
     writtenOff: 'Written off',
+    deposits: 'Deposits held on estimates',
     howToPay: 'How to pay',
     inCredit: 'In your favor',
     open: 'Open invoices',

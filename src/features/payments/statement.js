@@ -72,15 +72,16 @@ export async function statementPaper(store, { clientId, period = 'all' }) {
   const today = store.today();
   const [start, end] = daysOfPeriod(period, today);
   const statement = statementOf(account, start, end);
-  const { opening, lines, invoiced, received, writtenOff, closing } = statement;
+  const { opening, lines, invoiced, received, writtenOff, closing, deposits } = statement;
+  const due = closing + deposits;
   const current = end >= today;
   const days = [today, ...lines.map((line) => line.day)].sort();
   const from = period === 'all' ? days[0] : start;
   const to = current ? days[days.length - 1] : end;
 
   const outcome = {
-    label: closing < 0 ? word('inCredit') : t('payments.receipt.balance'),
-    value: money(Math.abs(closing)),
+    label: due < 0 ? word('inCredit') : t('payments.receipt.balance'),
+    value: money(Math.abs(due)),
   };
   const row = (name, cents) => ({ label: word(name), value: money(cents) });
   const body = [
@@ -97,9 +98,10 @@ export async function statementPaper(store, { clientId, period = 'all' }) {
         row('invoiced', invoiced),
         row('received', 0 - received),
         writtenOff && row('writtenOff', -writtenOff),
+        deposits && row('deposits', deposits),
         { ...outcome, style: 'due' },
       ],
-      passage(word('howToPay'), closing > 0 && look.paymentInstructions),
+      passage(word('howToPay'), due > 0 && look.paymentInstructions),
     ),
     current && openTable(account, formats),
   ];

@@ -148,6 +148,7 @@ async function expectEveryCent(store, clientId) {
   expect(statementOf(account, '0000', '9999')).toMatchObject({
     received,
     closing: owed - credit - deposits,
+    deposits,
   });
   for (const { status, total, paid, writtenOff, balance, payments, timeline } of all) {
     expect(paid + writtenOff + balance).toBe(status === 'void' ? 0 : total);

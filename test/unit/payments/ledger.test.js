@@ -95,6 +95,15 @@ test('a statement carries the earlier balance forward and leaves mistakes out', 
   ]);
 });
 
+test('a deposit on an estimate does not lower what a statement asks for', async () => {
+  const books = await openBooks();
+  await books.invoice('1000');
+  await books.pay((await books.draft('4000', { kind: 'estimate' })).id, 60000);
+  const { html } = await statementPaper(books.store, { clientId: books.clientId });
+  expect(html).toMatch(/on estimates<\/dt><dd>\$600\.00.*Balance due<\/dt><dd>\$1,000\.00/s);
+  expect((await books.account()).owed).toBe(100000);
+});
+
 test('papers print what users typed as text, and a bounced check’s receipt says so', async () => {
   const { store, clientId, check } = await openHistory();
   await saveClient(store, { id: clientId, address: SCRIPT });

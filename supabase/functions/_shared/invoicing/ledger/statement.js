@@ -40,10 +40,10 @@ const moneyLines = (entries) =>
 
 /**
  * A client's account between two days: `opening` + `invoiced` − `received` − `writtenOff` =
- * `closing`, which is below zero when we hold their money. Each of `lines` is { day, label, parts,
- * change, balance }.
+ * `closing`, which is below zero when we hold their money. `deposits` of that money are held on
+ * estimates, and so pay no invoice. Each of `lines` is { day, label, parts, change, balance }.
  */
-export function statementOf({ settlements, entries }, from, to) {
+export function statementOf({ settlements, entries, days }, from, to) {
   const invoices = [...settlements.values()].sort((a, b) =>
     compare(a.document.createdAt, b.document.createdAt),
   );
@@ -71,5 +71,9 @@ export function statementOf({ settlements, entries }, from, to) {
     received: 0 - sum('received'),
     writtenOff: 0 - sum('writtenOff'),
     closing: balance,
+    deposits: sumOf(
+      days.filter(({ day }) => day <= to),
+      'deposits',
+    ),
   };
 }
