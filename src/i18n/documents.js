@@ -23,6 +23,7 @@ export const documents = {
     approved: 'Approve invoice',
     declined: 'Decline invoice',
     void: 'Void invoice',
+    seen: 'Your client has seen this invoice, so it cannot be voided. To cancel what it asks for, use Write off balance.',
   },
   estimate: {
     many: 'Estimates',
@@ -39,6 +40,7 @@ export const documents = {
     approved: 'Approve estimate',
     declined: 'Decline estimate',
     void: 'Void estimate',
+    seen: 'Your client has seen this estimate, so it cannot be voided. Edit it, or use Share to portal and then Replace, so that their link stops working.',
   },
   statusLabel: 'Status',
   status: {
@@ -153,7 +155,7 @@ export const documents = {
       '%{number} keeps its number, nothing is owed on it, and its portal link stops working. This cannot be undone.',
     confirm: 'Void',
     done: '%{number} is void',
-    hasPayments: 'This has a payment, so it cannot be voided. Reverse the payment first.',
+    hasPayments: 'This has a payment, so it cannot be voided. Remove or refund the payment first.',
     settled: 'Only a draft or a sent document can be voided.',
   },
   signoff: {

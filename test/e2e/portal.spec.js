@@ -147,15 +147,15 @@ test('@screens the web build shows the same portal where the function’s HTML i
   }
   const invoice = await addInvoice(store, { evidenceIds: [ownerId], notes: TYPED });
   await syncWithFiles(store);
-  const share = async (options) =>
-    `/portal.htm#${tokenOf((await shareToPortal(store, invoice.id, options)).url)}`;
+  const share = async ({ id }, options) =>
+    `/portal.htm#${tokenOf((await shareToPortal(store, id, options)).url)}`;
 
   // What hosted Supabase does to a function's page on its own domain.
   await page.route(/portal\?token=\w*$/, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, contentType: 'text/plain' });
   });
-  await page.goto(await share());
+  await page.goto(await share(invoice));
   await expect(text(page, TYPED)).toBeVisible();
   await page.getByRole('link', { name: 'Video 1' }).click();
   await expect(sheet(page).locator('video')).toHaveJSProperty('videoWidth', 320);
@@ -175,12 +175,14 @@ test('@screens the web build shows the same portal where the function’s HTML i
   await button(page, 'Yes, decline').click();
   await expect(page.getByRole('heading', { name: 'Declined by Łucja 王' })).toBeVisible();
 
-  const reissued = await share({ reissue: true });
-  await voidDocument(store, invoice.id);
+  await share(invoice, { reissue: true });
+  const unseen = await addInvoice(store);
+  const withdrawn = await share(unseen);
+  await voidDocument(store, unseen.id);
   await syncWithFiles(store);
   const politePages = [
     ['expired', () => page.reload(), 'This link has expired'],
-    ['void', () => page.goto(reissued), 'This document was withdrawn'],
+    ['void', () => page.goto(withdrawn), 'This document was withdrawn'],
     ['unknown', () => page.goto('/portal.htm#1234'), 'We could not find this document'],
   ];
   for (const [reason, open, name] of politePages) {

@@ -48,6 +48,7 @@ test('an estimate goes from sent to viewed to approved, and a link preview views
 
   await Promise.all([portal.post({ action: 'viewed' }), portal.post({ action: 'viewed' })]);
   expect((await settled(estimate)).status).toBe('viewed');
+  await expect(voidDocument(store, estimate.id)).rejects.toThrow('has seen this estimate');
 
   expect((await portal.sign({ comment: ' Start Monday ' })).status).toBe(200);
   const { status, signoff } = await settled(estimate);
@@ -158,10 +159,11 @@ describe('a link that no longer opens', () => {
     expect((await openPortal(reissued)).status).toBe(200);
   });
 
-  test('once its document is void', async () => {
+  test('once its document is void, on a device that had not heard of the view', async () => {
     const estimate = await addEstimate(store);
     const link = await share(estimate);
     const portal = await openPortal(link);
+    await portal.post({ action: 'viewed' });
     await voidDocument(store, estimate.id);
     await expect(share(estimate)).rejects.toThrow('A void document cannot be shared.');
     await expectClosed(link, portal, 410, 'withdrawn');

@@ -86,6 +86,14 @@ describe('an invoice', () => {
     await expect(signOff(store, invoice)).rejects.toThrow('This is void');
   });
 
+  test('is not voided once the client has seen it', async () => {
+    const invoice = await addInvoice(store);
+    await signOff(store, invoice, 'declined');
+    await expect(voidDocument(store, invoice.id)).rejects.toThrow('use Write off balance');
+    await pay(invoice, 100);
+    await expect(voidDocument(store, invoice.id)).rejects.toThrow('use Write off balance');
+  });
+
   test('keeps the client who paid, and stops changing once it is paid', async () => {
     const invoice = await addInvoice(store);
     const { id: clientId } = await saveClient(store, { name: 'Marcus Bell' });

@@ -8,7 +8,7 @@ import { useStore } from '../../../src/shared/query/storeContext';
 import { useNewDocument } from '../useNewDocument';
 import { useUnlessReadOnly } from './useUnlessReadOnly';
 
-/** Duplicate and Void. Where a payment stands in the way of voiding, the row stays and says so. */
+/** Duplicate and Void. Where a payment or the client's view rules voiding out, the row says so. */
 export default function Endings({ document }) {
   const store = useStore();
   const newDocument = useNewDocument();
@@ -34,7 +34,7 @@ export default function Endings({ document }) {
         {...newDocument(kind, { copyOf: id })}
         title={t('documents.duplicate')}
       />
-      {(settlement.voidable || settlement.editable) && (
+      {(settlement.voidable || settlement.editable || settlement.owing) && (
         <Row icon="slash" color="danger" title={title} onPress={unlessReadOnly(makeVoid)} />
       )}
     </Card>

@@ -37,9 +37,12 @@ export function editProblem({ editable, status, signoff }) {
   return t(`documents.locked.${signoff && status !== 'void' ? 'signed' : status}`);
 }
 
-export function voidProblem({ voidable, paid }) {
+export function voidProblem({ voidable, seen, paid, status, document }) {
   if (voidable) return null;
-  return t(paid ? 'documents.void.hasPayments' : 'documents.void.settled');
+  if (seen && (status === 'viewed' || status === 'partially_paid')) {
+    return t(`documents.${document.kind}.seen`);
+  }
+  return t(paid && !seen ? 'documents.void.hasPayments' : 'documents.void.settled');
 }
 
 export function signoffProblem({ status, signoff }) {

@@ -26,6 +26,7 @@ import { stepsOf } from './steps.js';
  *   number          final or provisional
  *   signoff         the sign-off that counts, or null
  *   status          draft, sent, viewed, approved, declined, partially_paid, paid, written_off, void
+ *   seen            whether the client has opened it in the portal or signed it
  *   totals          `documentTotals` of the work alone
  *   lateFee         the fee that is fixed and not waived, or 0; see also `lateFeeWaived`
  *   pendingLateFee  what the fee would be if the invoice went out today; in no other figure

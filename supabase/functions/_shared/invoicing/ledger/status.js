@@ -44,7 +44,7 @@ function statusOf({ document, signoff, sent, viewed, closing }, outcome) {
 }
 
 export function settlementOf(facts, outcome, invoice, today) {
-  const { document, totals, signoff, feeEvent, waiver } = facts;
+  const { document, totals, signoff, viewed, closing, feeEvent, waiver } = facts;
   const { paid, credited, writtenOff, balance, surplus, lateFee, timeline } = outcome;
   const status = statusOf(facts, outcome);
   const isInvoice = document.kind === 'invoice';
@@ -52,11 +52,13 @@ export function settlementOf(facts, outcome, invoice, today) {
   const owing = isInvoice && OWING_STATUSES.includes(status);
   const overdue = owing && today > dueDate;
   const feeAhead = overdue && !feeEvent && !waiver;
+  const seen = Boolean(viewed || signoff);
   return {
     document,
     number: numberOf(document),
     signoff,
     status,
+    seen,
     dueDate,
     owing,
     overdue,
@@ -76,6 +78,6 @@ export function settlementOf(facts, outcome, invoice, today) {
     payments: timeline.filter((line) => line.amount && !line.event),
     invoiceId: invoice?.id ?? null,
     editable: !signoff && (UNANSWERED.includes(status) || status === 'partially_paid'),
-    voidable: !paid && !invoice && (UNANSWERED.includes(status) || status === 'paid'),
+    voidable: !(paid || seen || closing || invoice) && status !== 'written_off',
   };
 }
