@@ -7,6 +7,7 @@ import { toast } from '../../src/shared/feedback/feedback';
 import { rules } from '../../src/shared/forms/rules';
 import { useRuledForm } from '../../src/shared/forms/useRuledForm';
 import { useStore } from '../../src/shared/query/storeContext';
+import AwaitedNotice from './AwaitedNotice';
 
 const schema = z.object({ to: rules.email(), message: rules.note() });
 
@@ -27,6 +28,7 @@ export default function EmailSheet({ document, onClose }) {
       onSave={send}
       onClose={onClose}
     >
+      <AwaitedNotice document={document} />
       <Section footer={t('portal.mail.hint')}>
         <TextField name="to" label={t('portal.mail.to')} kind="email" required />
         <TextField name="message" label={t('portal.mail.message')} kind="long" />

@@ -8,6 +8,7 @@ import { t } from '../../src/i18n';
 import { ask, toast } from '../../src/shared/feedback/feedback';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { useStore } from '../../src/shared/query/storeContext';
+import AwaitedNotice from './AwaitedNotice';
 
 export default function LinkSheet({ document, link, onChange, onClose }) {
   const store = useStore();
@@ -49,6 +50,7 @@ export default function LinkSheet({ document, link, onChange, onClose }) {
           {link.url}
         </Text>
       </Card>
+      <AwaitedNotice document={document} />
     </Sheet>
   );
 }

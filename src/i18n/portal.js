@@ -4,6 +4,11 @@ export const portal = {
   email: 'E-mail',
   hint: 'Your client sees this with its photos and can sign it, with no account.',
   notSynced: 'The latest changes to this have not reached the server. Open Sync to see why.',
+  awaited: {
+    one: '1 picture is not uploaded yet. Keep Ridgebook open until it is, so that your client sees it.',
+    other:
+      '%{count} pictures are not uploaded yet. Keep Ridgebook open until they are, so that your client sees them.',
+  },
   link: {
     title: 'Portal link',
     lasts: 'Anyone with this link can see and sign %{number} until %{day}.',

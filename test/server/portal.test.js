@@ -4,7 +4,7 @@ import { contentOf } from '#invoicing/ledger/content.js';
 import { saveClient } from '../../src/features/clients/api';
 import { voidDocument } from '../../src/features/documents/api';
 import { readSettlement, recordPayment } from '../../src/features/payments/api';
-import { shareToPortal } from '../../src/features/portal/api';
+import { countAwaitedPictures, shareToPortal } from '../../src/features/portal/api';
 import { saveProject } from '../../src/features/projects/api';
 import { fileOf, storeBytes } from '../../src/shared/media/localFiles';
 import { dataUriOf } from '../../src/shared/media/openFile';
@@ -231,8 +231,10 @@ test('a link gives stamped copies of its own evidence, and never an original', a
   const estimate = await addEstimate(store, { evidenceIds: [attached.id, clip.ownerId] });
   const link = await share(estimate);
   expect((await openPortal(link)).html).toContain('not available yet');
+  expect(await countAwaitedPictures(store, estimate.evidenceIds)).toBe(2);
 
   const frame = await addCopy('print', 'image/jpeg');
+  expect(await countAwaitedPictures(store, estimate.evidenceIds)).toBe(0);
   const portal = await openPortal(link);
   expect(portal.html).toContain(`${frame.id}"><i`);
   const statusOf = async ({ id }, variant) =>

@@ -2,6 +2,7 @@
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
 import { planRefusal, readAccess } from '../../shared/access/access';
+import { UNSENT } from '../../shared/media/uploadQueue';
 import { callFunction } from '../../shared/server/callServer';
 import { syncOnce } from '../../shared/sync/syncOnce';
 import { recordSending } from '../documents/api';
@@ -34,4 +35,16 @@ export async function emailDocument(store, documentId, { to, message }) {
     throw cause.code === 'timeout' ? new Refusal(t('portal.mail.unsure'), { cause }) : cause;
   }
   await recordSending(store, documentId);
+}
+
+/** How many of these pieces of evidence the portal cannot show yet, as far as this device knows. */
+export async function countAwaitedPictures(reader, evidenceIds) {
+  const { count } = await reader.first(
+    `select count(*) as count from {evidence} e
+     where e.id in (select value from json_each(?)) and e.deletedAt is null and not exists (
+       select 1 from {files} f
+       where f.ownerId = e.id and f.variant = 'print' and (${UNSENT}) is not true)`,
+    [JSON.stringify(evidenceIds)],
+  );
+  return count;
 }
