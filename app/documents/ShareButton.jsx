@@ -8,7 +8,7 @@ import { t } from '../../src/i18n';
 import { ask } from '../../src/shared/feedback/feedback';
 import { useStore } from '../../src/shared/query/storeContext';
 
-/** Sends the document out as a PDF. */
+/** Sends the document out as a PDF. If that fails, it is not sent and has no late fee fixed. */
 export default function ShareButton({ id, style }) {
   const store = useStore();
   const { online, syncNow } = useSync();
@@ -17,17 +17,16 @@ export default function ShareButton({ id, style }) {
 
   async function share() {
     if (online && !(await store.get('documents', id))?.number) await syncNow();
-    const { document, pendingLateFee } = await requireSettlement(store, id);
+    const { document } = await requireSettlement(store, id);
     checkNumbered(document);
     // A shot taken a moment ago may still be stamping. The paper's warning counts any that fail.
     await Promise.allSettled(document.evidenceIds.map((evidenceId) => printCopyOf(evidenceId)));
-    const paper = await documentPaper(store, id);
+    const paper = await documentPaper(store, id, { preview: true });
     const question = { title, message: paper.warning, action: t('documents.shareAnyway') };
     if (paper.warning && !(await ask(question))) return;
 
-    // Before the share sheet, from which the system may never bring the app back.
-    await recordSending(store, id);
-    await sharePdf(pendingLateFee ? await documentPaper(store, id) : paper);
+    await sharePdf(paper);
+    await recordSending(store, id, paper.lateFee);
   }
 
   return <Button main icon="share" title={title} onPress={share} style={style} />;

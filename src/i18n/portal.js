@@ -29,6 +29,6 @@ export const portal = {
     send: 'Send',
     sent: 'Sent to %{to}',
     unsure:
-      'The server did not answer in time, so the e-mail may or may not have gone. The status is unchanged.',
+      'The server did not answer, so the e-mail may or may not have gone. The status is unchanged.',
   },
 };

@@ -1,13 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { Refusal } from '../../lib/errors';
 import { saveClient } from '../../src/features/clients/api';
 import { listDocuments } from '../../src/features/documents/api';
 import { keepDraft, listDrafts, readDraft } from '../../src/features/documents/drafts';
 import { saveProject } from '../../src/features/projects/api';
-import { STROKES, addEstimate } from '../support/documents';
+import { STROKES, addEstimate, addInvoice } from '../support/documents';
 import { addPhoto } from '../support/evidence';
 import { launchApp, press, type } from './support/app';
 
@@ -19,6 +21,9 @@ async function sign(label) {
   await press('Done');
   await screen.findByRole('button', { name: `${label}: sign again` });
 }
+
+const expectListed = (store, documents) =>
+  waitFor(async () => expect(await listDocuments(store, { limit: 9 })).toMatchObject(documents));
 
 async function addItem(store) {
   await store.write(async (tx) => {
@@ -73,10 +78,38 @@ test('an unfinished invoice is given a photo, signed and shared as a PDF', async
   expect(html).toContain('Gate code 4471');
   expect(html).toContain('data:image/svg+xml');
   expect(html).toContain('data:image/jpeg');
-  expect(await listDocuments(store, { limit: 9 })).toMatchObject([
-    { status: 'sent', total: 113413 },
-  ]);
+  await expectListed(store, [{ status: 'sent', total: 113413 }]);
   expect(await listDrafts(store)).toEqual([]);
+});
+
+test('only a PDF that reaches the share sheet sends a draft or fixes a late fee', async () => {
+  const store = await launchApp({
+    prepare: (store) => addInvoice(store, { issueDate: '2026-01-05', lateFeePercent: '1.5' }),
+  });
+  await press('Money', 'tab');
+  await press(/INV-0001/);
+  async function failToShare(unchanged) {
+    for (const step of [printToFileAsync, shareAsync]) {
+      step.mockRejectedValueOnce(new Refusal('It failed.'));
+      await press('Share PDF');
+      await press('OK');
+    }
+    await expectListed(store, [unchanged]);
+  }
+
+  await failToShare({ status: 'draft', total: 22000 });
+  await press('Share PDF');
+  await screen.findByText(/A late fee of \$3\.30/);
+  await failToShare({ status: 'sent', total: 22000 });
+
+  // This time the user goes on to their mail app, and never comes back.
+  AppState.addEventListener.mockClear();
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  await press('Share PDF');
+  await waitFor(() => expect(AppState.addEventListener).toHaveBeenCalled());
+  AppState.addEventListener.mock.lastCall[1]('background');
+  await expectListed(store, [{ total: 22330 }]);
+  expect(printToFileAsync.mock.lastCall[0].html).toContain('$223.30');
 });
 
 test('the client approves an estimate on the phone, and it becomes an invoice', async () => {

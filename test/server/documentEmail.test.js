@@ -86,11 +86,13 @@ test('a failure says so, and neither marks a draft sent nor fixes a late fee', a
   expect((await readSettlement(store, overdue.id)).lateFee).toBe(0);
 });
 
-test('an overdue invoice’s e-mail already has the late fee that sending it fixes', async () => {
+test('an overdue invoice’s e-mail and its link already have the late fee that sending it fixes', async () => {
   const invoice = await addOverdueInvoice();
   for (const nth of [1, 2]) {
     await emailDocument(store, invoice.id, { to });
-    expect((await mailTo(to, nth)).text).toContain('Balance due: $609.00');
+    const { text } = await mailTo(to, nth);
+    expect(text).toContain('Balance due: $609.00');
+    expect((await openPortal(text.match(/http\S+/)[0])).html).toContain('$609.00');
   }
   expect(await readSettlement(store, invoice.id)).toMatchObject({ lateFee: 900, balance: 60_900 });
 });

@@ -13,7 +13,7 @@ import { newOwner, setPlan, sql } from '../support/accounts';
 import { addEstimate, addInvoice } from '../support/documents';
 import { addPhoto } from '../support/evidence';
 import { openPortal, tokenOf } from '../support/portal';
-import { addClip, storedKeys, syncWithFiles } from '../support/uploads';
+import { addClip, noSignal, storedKeys, syncWithFiles, watchedNetwork } from '../support/uploads';
 
 let store;
 
@@ -63,6 +63,22 @@ test('an estimate goes from sent to viewed to approved, and a link preview views
     ),
   ).toEqual([{ action: 'viewed' }, { action: 'approved' }]);
   expect((await openPortal(link)).html).not.toContain('<form');
+});
+
+test('sharing that loses the signal either fails and leaves a draft, or gives the link', async () => {
+  const network = watchedNetwork();
+  const phone = (await newOwner({ fetch: network.fetch })).store;
+  const { id } = await addInvoice(phone);
+  network.intercept = ({ url }, send) => (url.endsWith('portal-link') ? noSignal() : send());
+  await expect(shareToPortal(phone, id)).rejects.toMatchObject({ code: 'offline' });
+  expect((await readSettlement(phone, id)).status).toBe('draft');
+
+  network.intercept = ({ url }, send) => {
+    if (url.endsWith('portal-link')) network.intercept = noSignal;
+    return send();
+  };
+  expect((await openPortal((await shareToPortal(phone, id)).url)).status).toBe(200);
+  expect((await readSettlement(phone, id)).status).toBe('sent');
 });
 
 test('ten sign-offs at once record one, and leave one signature', async () => {

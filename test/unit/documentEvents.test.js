@@ -64,6 +64,18 @@ describe('sending', () => {
     expect(await settled(invoice)).toMatchObject({ lateFee: 900, balance: 60900 });
   });
 
+  test('charges the fee that the client was shown, and none if they were shown none', async () => {
+    const values = { lines: [{ unitPrice: '1000' }], taxRate: '0', lateFeePercent: '1.5' };
+    const invoice = await addInvoice(store, values);
+    await recordSending(store, invoice.id);
+    goTo('2027-04-01T00:00');
+    await recordSending(store, invoice.id, 0);
+    expect(await settled(invoice)).toMatchObject({ lateFee: 0, pendingLateFee: 1500 });
+    await pay(invoice, 40000);
+    await recordSending(store, invoice.id, 1500);
+    expect(await settled(invoice)).toMatchObject({ lateFee: 1500, balance: 61500 });
+  });
+
   test('a backdated draft goes out without a fee', async () => {
     const invoice = await addInvoice(store, { issueDate: '2027-01-01', lateFeePercent: '5' });
     await recordSending(store, invoice.id);

@@ -45,15 +45,16 @@ export function checkNumbered(document) {
 }
 
 /**
- * Call each time a document goes out, as a PDF, a link or an e-mail. The first time marks it sent
- * and keeps its look; the first time that it is overdue fixes its late fee.
+ * Call each time a document has gone out, as a PDF, a link or an e-mail. The first time marks it
+ * sent and keeps its look; the first time that it is overdue fixes its late fee, at `shownFee` if
+ * the PDF or e-mail printed one.
  */
-export const recordSending = (store, id) =>
+export const recordSending = (store, id, shownFee) =>
   store.write(async (tx) => {
     const { document, status } = await requireSettlement(tx, id);
     checkNumbered(document);
     if (status === 'void') return;
-    await fixLateFee(tx, id);
+    await fixLateFee(tx, id, shownFee);
     await markSent(tx, document);
   });
 

@@ -98,7 +98,7 @@ async function warningOf(store, { settlement: { document, signoff }, images }, l
 /**
  * An invoice or estimate as `{ html, name, paper, warning }`, for `HtmlPage` and `sharePdf`; null if
  * there is no such document. `warning` says which of its images have not arrived, or is null.
- * A `preview` includes the late fee that sending it today would add.
+ * It also has the `lateFee` that it prints, which in a `preview` is what sending it today would add.
  */
 export async function documentPaper(store, documentId, { preview } = {}) {
   const content = await readContent(store, documentId, { preview });
@@ -106,6 +106,7 @@ export async function documentPaper(store, documentId, { preview } = {}) {
   const look = await lookWithImages(store, await readKeptLook(store, documentId));
   return {
     ...renderDocument({ ...content, look }),
+    lateFee: content.settlement.lateFee,
     warning: await warningOf(store, content, look),
   };
 }

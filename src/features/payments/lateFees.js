@@ -11,13 +11,13 @@ const addEvent = (tx, { document }, kind, amount) =>
 
 /**
  * Charges the pending late fee, if there is one. Call it as an invoice goes out and before writing
- * its `sent` event, since a draft that goes out for the first time is charged nothing.
+ * its `sent` event, since a draft that goes out for the first time is charged nothing. The fee
+ * `shown` to the client stands, even if a payment arrived or midnight passed while it went out.
  */
-export async function fixLateFee(tx, documentId) {
+export async function fixLateFee(tx, documentId, shown) {
   const settlement = await readSettlement(tx, documentId);
-  if (settlement?.pendingLateFee) {
-    await addEvent(tx, settlement, 'late_fee', settlement.pendingLateFee);
-  }
+  const fee = settlement?.pendingLateFee && (shown ?? settlement.pendingLateFee);
+  if (fee) await addEvent(tx, settlement, 'late_fee', fee);
 }
 
 /** Drops the fee for good, whether it is fixed or still pending. */

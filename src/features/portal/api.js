@@ -17,24 +17,31 @@ async function handOver(store, documentId) {
   return { documentId, utcOffsetMinutes: -new Date(store.now()).getTimezoneOffset() };
 }
 
+/** Records the sending, and tries to get its look and late fee to the portal ahead of the client. */
+async function finishSending(store, documentId, shownFee) {
+  await recordSending(store, documentId, shownFee);
+  // It has gone out by now. If the signal drops here, the outbox carries on and the banner says so.
+  await syncOnce(store).catch((error) => {
+    if (!(error instanceof Refusal)) throw error;
+  });
+}
+
 /** Resolves to the document's link, `{ url, expiresAt }`. `reissue` ends all earlier links. */
 export async function shareToPortal(store, documentId, { reissue = false } = {}) {
   const document = await handOver(store, documentId);
   const link = await callFunction(store.supabase, 'portal-link', { ...document, reissue });
-  await recordSending(store, documentId);
-  // The kept look and any late fee must be there before the client is.
-  await syncOnce(store);
+  await finishSending(store, documentId);
   return link;
 }
 
 export async function emailDocument(store, documentId, { to, message }) {
   const document = await handOver(store, documentId);
-  try {
-    await callFunction(store.supabase, 'send-document', { ...document, to, message });
-  } catch (cause) {
-    throw cause.code === 'timeout' ? new Refusal(t('portal.mail.unsure'), { cause }) : cause;
-  }
-  await recordSending(store, documentId);
+  const mail = { ...document, to, message };
+  const { lateFee } = await callFunction(store.supabase, 'send-document', mail).catch((cause) => {
+    const unanswered = cause.code === 'timeout' || cause.code === 'offline';
+    throw unanswered ? new Refusal(t('portal.mail.unsure'), { cause }) : cause;
+  });
+  await finishSending(store, documentId, lateFee);
 }
 
 /** How many of these pieces of evidence the portal cannot show yet, as far as this device knows. */

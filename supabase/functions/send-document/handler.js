@@ -1,5 +1,5 @@
 // E-mails a document's portal link: `{ documentId, utcOffsetMinutes, to, message }`. It changes no
-// status. The device records the sending once this has succeeded.
+// status. It answers with the `lateFee` that it showed, and the device then records the sending.
 import { serviceClient } from '../_shared/database.js';
 import { serveCalls } from '../_shared/handler.js';
 import { isEmail } from '../_shared/invoicing/email.js';
@@ -32,12 +32,13 @@ serveCalls(async ({ caller, user, body }) => {
   const shared = await readShared(service, token);
   const logo = await logoAttachment(service, shared);
   const look = { ...shared.look, logo: logo && `cid:${logo.cid}` };
+  const settlement = asSent(shared);
   await sendMail(caller, shared.link.workspaceId, {
-    ...documentEmail({ settlement: asSent(shared), look }, { link: url, message }),
+    ...documentEmail({ settlement, look }, { link: url, message }),
     to,
     fromName: look.name,
     replyTo: [shared.settings?.email, user.email].find(isEmail),
     attachments: logo ? [logo] : [],
   });
-  return { sent: true };
+  return { lateFee: settlement.lateFee };
 });
