@@ -3,7 +3,9 @@
 import * as SecureStore from 'expo-secure-store';
 
 const PIECE = /[^]{1,500}/gu;
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// Background sync reads it while the phone is locked. Two phones cannot share one sign-in, so it
+// does not travel in a backup.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const readIndex = async (key) => JSON.parse(await SecureStore.getItemAsync(key, OPTIONS));
 
@@ -12,7 +14,7 @@ const pieceKeys = (key, index) =>
 
 const forget = (keys) => Promise.all(keys.map((key) => SecureStore.deleteItemAsync(key, OPTIONS)));
 
-export const secrets = {
+const pieced = {
   async getItem(key) {
     const index = await readIndex(key);
     if (!index) return null;
@@ -38,4 +40,18 @@ export const secrets = {
     await forget([key]);
     await forget(pieceKeys(key, index));
   },
+};
+
+let lastTurn;
+
+// The SDK reads the sign-in while it renews it, and would find the old pieces gone.
+const inTurn =
+  (call) =>
+  (...args) =>
+    (lastTurn = Promise.allSettled([lastTurn]).then(() => call(...args)));
+
+export const secrets = {
+  getItem: inTurn(pieced.getItem),
+  setItem: inTurn(pieced.setItem),
+  removeItem: inTurn(pieced.removeItem),
 };

@@ -26,7 +26,9 @@ if (supabase && Platform.OS !== 'web') {
 
 /** Signs this device out. Offline the SDK keeps its session, so the stored copy is removed too. */
 export async function endSession() {
-  const patience = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_PATIENCE_MS));
+  let timer;
+  const patience = new Promise((resolve) => (timer = setTimeout(resolve, SIGN_OUT_PATIENCE_MS)));
   await Promise.race([supabase?.auth.signOut({ scope: 'local' }), patience]);
+  clearTimeout(timer);
   await secrets.removeItem(SESSION_KEY);
 }

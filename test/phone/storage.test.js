@@ -14,6 +14,16 @@ test('a sign-in larger than the keychain takes is kept whole, replaced and remov
   expect(phone.keychain.size).toBe(0);
 });
 
+test('a sign-in that is read while it is renewed is always whole', async () => {
+  const [before, after] = ['a', 'b'].map((letter) => letter.repeat(3000));
+  await secrets.setItem('session', before);
+  const renewing = secrets.setItem('session', after);
+  const reads = [];
+  for (let tick = 0; tick < 40; tick += 1) await reads.push(secrets.getItem('session'));
+  await renewing;
+  expect((await Promise.all(reads)).filter((read) => ![before, after].includes(read))).toEqual([]);
+});
+
 test('files open after an update moves the app’s folder', async () => {
   await files.write('media/1/photo.jpg', Uint8Array.of(1, 2, 3, 4, 5));
   renameSync(phone.folder, `${phone.folder}-moved`);
