@@ -1,4 +1,5 @@
 const { version } = require('./package.json');
+const { privacyManifest } = require('./scripts/privacyManifest');
 const { serverSettings } = require('./scripts/serverSettings');
 
 const APP_ID = 'app.ridgebook';
@@ -16,18 +17,23 @@ module.exports = () => ({
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: privacyManifest,
   },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#006BE0' },
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: '#006BE0',
+    },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    './scripts/withAndroidStorage',
     [
       'expo-camera',
       { cameraPermission: CAMERA, microphonePermission: MICROPHONE, barcodeScannerEnabled: false },
@@ -45,11 +51,13 @@ module.exports = () => ({
       'expo-location',
       {
         locationWhenInUsePermission: 'Ridgebook stamps job-site photos with where they were taken.',
+        // The module links Core Motion, and the App Store refuses that without a text.
+        motionUsagePermission: 'Ridgebook does not read your motion activity.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {
