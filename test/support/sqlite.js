@@ -1,10 +1,8 @@
 import Database from 'better-sqlite3';
 
-// expo-sqlite binds whole numbers and booleans as integers; better-sqlite3 needs BigInt for that.
+// Every number is bound as a real, as iOS may do. Browsers and Android bind whole ones as integers.
 const bind = (params = []) =>
-  params.map((value) =>
-    typeof value === 'boolean' || Number.isInteger(value) ? BigInt(value) : (value ?? null),
-  );
+  params.map((value) => (typeof value === 'boolean' ? Number(value) : (value ?? null)));
 
 // The addon's errors belong to whichever Jest realm loaded it first.
 const plain =
