@@ -1,2 +1,2 @@
-/** A phone has no address bar to clear. */
-export const clearAddress = () => undefined;
+// The link that last opened the app, which waits through signing in.
+export { clearInitialURL as clearAddress, getLinkingURL as readAddress } from 'expo-linking';

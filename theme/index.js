@@ -1,10 +1,19 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { dark, light } from './tokens';
 
 export const useTheme = () => (useColorScheme() === 'dark' ? dark : light);
 
-/** Whether the window is wide enough for the dashboard layout. */
-export const useWide = () => useWindowDimensions().width >= light.width.dashboard;
+/** Whether few lines fit: on a phone that is held sideways or set to very large text. */
+export function useCramped() {
+  const { height, fontScale } = useWindowDimensions();
+  return Platform.OS !== 'web' && height / fontScale < 500;
+}
+
+/** Whether the window has room for the dashboard layout. */
+export function useWide() {
+  const { width } = useWindowDimensions();
+  return !useCramped() && width >= light.width.dashboard;
+}
 
 /** Turns `theme => styles` into a hook. Each theme's sheet is built once. */
 export function themed(build) {

@@ -1,3 +1,4 @@
+import LayerHost from '../../components/ui/sheets/LayerHost';
 import Overlays from '../../components/ui/sheets/Overlays';
 import { useSession } from '../../providers/SessionProvider';
 import AdoptScreen from './AdoptScreen';
@@ -17,9 +18,9 @@ export default function AccountGate({ children }) {
   const step = stepFor(useSession());
   if (!step) return children;
   return (
-    <>
+    <LayerHost>
       {step}
       <Overlays />
-    </>
+    </LayerHost>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Card, CentredScreen, Form, Notice, Stack, TextField } from '../../components/ui';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { Refusal } from '../../lib/errors';
 import { t } from '../../src/i18n';
 import { useRuledForm, useSubmit } from '../../src/shared/forms/useRuledForm';
@@ -21,13 +22,27 @@ export default function AuthStep({ title, message, schema, fields, action, onSub
       setTrouble(error.message);
     }
   });
+  useAnnouncement(trouble);
+  const returnKeyBefore = (next) =>
+    next
+      ? {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: () => form.setFocus(next.name),
+        }
+      : { enterKeyHint: 'go', onSubmitEditing: submit.run };
   return (
     <CentredScreen title={title} message={message}>
       <InvitationNotice />
-      <Form form={form} onSubmit={submit.run}>
-        {fields.map(({ initial, ...field }) => (
+      <Form form={form}>
+        {fields.map(({ initial, ...field }, at) => (
           <Card key={field.name}>
-            <TextField kind={field.name} label={t(`auth.${field.name}`)} {...field} />
+            <TextField
+              kind={field.name}
+              label={t(`auth.${field.name}`)}
+              {...returnKeyBefore(fields[at + 1])}
+              {...field}
+            />
           </Card>
         ))}
       </Form>

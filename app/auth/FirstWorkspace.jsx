@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useBackButton } from '../../components/navigation/useBackButton';
 import { Button, Card, CentredScreen, Loaded } from '../../components/ui';
 import { useSession } from '../../providers/SessionProvider';
 import { t } from '../../src/i18n';
@@ -14,6 +15,7 @@ export default function FirstWorkspace() {
   const discovery = useDiscovery();
   const invited = Boolean(useInvitationCode());
   const [joining = invited, setJoining] = useState();
+  useBackButton(joining === invited ? null : () => setJoining(invited));
   const leave = <Button variant="link" title={t('account.signOut')} onPress={signOut} />;
 
   if (!discovery.isSuccess) {

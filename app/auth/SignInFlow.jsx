@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
+import { useBackButton } from '../../components/navigation/useBackButton';
 import { useSession } from '../../providers/SessionProvider';
 import {
   choosePassword,
@@ -25,14 +25,7 @@ export default function SignInFlow({ onDone }) {
   const { step, email, purpose } = state;
   const go = (next, more) => setState((before) => ({ ...before, ...more, step: next }));
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === 'signIn') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      go('signIn');
-      return true;
-    });
-    return () => listener.remove();
-  }, [step]);
+  useBackButton(step === 'signIn' ? null : () => go('signIn'));
 
   const finish = (user) => setUser(user).then(onDone);
   const afterSecondStep = (user, resetting) =>
@@ -57,7 +50,7 @@ export default function SignInFlow({ onDone }) {
   const emailField = {
     name: 'email',
     initial: email,
-    autoComplete: 'email',
+    autoComplete: 'username',
     readOnly: Boolean(current),
   };
   const newPasswordField = {

@@ -1,5 +1,12 @@
 import CaptureScreen from './CaptureScreen';
 
 export const routes = [
-  { name: 'Capture', path: 'capture', component: CaptureScreen, tab: true, icon: 'camera' },
+  {
+    name: 'Capture',
+    path: 'capture',
+    component: CaptureScreen,
+    tab: true,
+    black: true,
+    icon: 'camera',
+  },
 ];

@@ -5,6 +5,6 @@ import ViewerScreen from './viewer/ViewerScreen';
 const options = { gestureEnabled: false };
 
 export const routes = [
-  { name: 'Annotate', path: 'annotate', component: AnnotateScreen, options },
-  { name: 'Viewer', path: 'evidence/:id', component: ViewerScreen, options },
+  { name: 'Annotate', path: 'annotate', component: AnnotateScreen, black: true, options },
+  { name: 'Viewer', path: 'evidence/:id', component: ViewerScreen, black: true, options },
 ];

@@ -9,7 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { navigationRef } from '../../components/navigation/navigationRef';
 import TabBar from '../../components/navigation/TabBar';
-import { clearAddress } from '../../lib/address';
+import { clearAddress, readAddress } from '../../lib/address';
 import { t } from '../../src/i18n';
 import { useAccess } from '../../src/shared/query/storeContext';
 import { useTheme, useWide } from '../../theme';
@@ -22,6 +22,7 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 
 const linking = {
   prefixes: ['ridgebook://'],
+  getInitialURL: readAddress,
   config: {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) },
@@ -50,13 +51,19 @@ function placeOf({ routes: [first, second] }) {
   return inMenu ? second.name : (getFocusedRouteNameFromRoute(first) ?? tabs[0].name);
 }
 
+const isBlack = (route) =>
+  [...tabs, ...screens].some(({ name, black }) => black && name === route.name);
+
 /** Only the screens that the role may open exist, so no link or address reaches the others. */
-export default function Navigator({ onPlaceChange }) {
+export default function Navigator({ onPlaceChange, onBlackChange }) {
   const access = useAccess();
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
   useEffect(() => clearAddress, []);
-  const report = () => onPlaceChange(placeOf(navigationRef.getRootState()));
+  const report = () => {
+    onPlaceChange(placeOf(navigationRef.getRootState()));
+    onBlackChange(isBlack(navigationRef.getCurrentRoute()));
+  };
   return (
     <NavigationContainer
       ref={navigationRef}

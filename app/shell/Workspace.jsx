@@ -1,13 +1,16 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import SideRail from '../../components/navigation/SideRail';
+import LayerHost from '../../components/ui/sheets/LayerHost';
 import Overlays from '../../components/ui/sheets/Overlays';
 import DarkroomProvider from '../../providers/DarkroomProvider';
 import SyncProvider from '../../providers/SyncProvider';
 import WorkspaceProvider from '../../providers/WorkspaceProvider';
 import { useWide } from '../../theme';
 import WorkspaceBadge from '../branding/WorkspaceBadge';
+import { ON_BLACK } from '../evidence/onBlack';
 import { MenuContext } from '../more/menuContext';
 import SyncBanner from '../sync/SyncBanner';
 import MembershipGate from '../team/MembershipGate';
@@ -18,14 +21,20 @@ function Frame() {
   const wide = useWide();
   const menu = useMenu();
   const [place, setPlace] = useState(null);
+  const [blackScreen, setBlackScreen] = useState(false);
+  const black = blackScreen && !wide;
   const groups = [menu.tabs, ...menu.groups.map(({ items }) => items)];
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, flexDirection: 'row' }}>
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={[{ flex: 1, flexDirection: 'row' }, black && { backgroundColor: ON_BLACK.page }]}
+    >
+      {black && <StatusBar style="light" />}
       {wide && <SideRail header={<WorkspaceBadge />} groups={groups} current={place} />}
       <View role="main" style={{ flex: 1 }}>
         <SyncBanner />
         <MenuContext value={menu.groups}>
-          <Navigator onPlaceChange={setPlace} />
+          <Navigator onPlaceChange={setPlace} onBlackChange={setBlackScreen} />
         </MenuContext>
         <Overlays />
       </View>
@@ -40,7 +49,9 @@ export default function Workspace() {
       <MembershipGate>
         <SyncProvider>
           <DarkroomProvider>
-            <Frame />
+            <LayerHost>
+              <Frame />
+            </LayerHost>
           </DarkroomProvider>
         </SyncProvider>
       </MembershipGate>

@@ -4,6 +4,7 @@
 //   tab      true for a bottom tab, with an `icon`
 //   menu     the group of More and of the side rail that lists it, with an `icon`
 //   feature  the plan feature without which its menu entry shows a lock
+//   black    true for a screen that is black in both themes, which the status bar then matches
 //   options  React Navigation's screen options
 import { routes as account } from '../account/routes';
 import { routes as activity } from '../activity/routes';

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Loaded } from '../../components/ui';
+import LayerHost from '../../components/ui/sheets/LayerHost';
 import Overlays from '../../components/ui/sheets/Overlays';
 import { Refusal } from '../../lib/errors';
 import { useSession } from '../../providers/SessionProvider';
@@ -30,10 +31,10 @@ function useIdleCopies(active) {
 
 function Ended() {
   return (
-    <>
+    <LayerHost>
       <Loaded query={useLeftovers()}>{(left) => <MembershipEnded leftovers={left} />}</Loaded>
       <Overlays />
-    </>
+    </LayerHost>
   );
 }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themed, useTheme } from '../../theme';
+import { themed, useTheme, useWide } from '../../theme';
 import Footer from './Footer';
 import Header from './Header';
 import ScrollBody from './ScrollBody';
@@ -13,8 +13,9 @@ export default function Screen({ scroll = true, width = 'page', footer, children
   const styles = useStyles();
   const maxWidth = useTheme().width[width];
   const { bottom } = useSafeAreaInsets();
+  const aboveTabBar = !useWide() && header.root;
   return (
-    <View style={[styles.page, !header.root && { paddingBottom: bottom }]}>
+    <View style={[styles.page, !aboveTabBar && { paddingBottom: bottom }]}>
       <View style={[styles.column, { maxWidth }]}>
         <Header {...header} />
         {scroll ? <ScrollBody>{children}</ScrollBody> : <View style={styles.fill}>{children}</View>}

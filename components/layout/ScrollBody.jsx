@@ -1,28 +1,18 @@
-import { createContext, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { themed } from '../../theme';
-
-/** A function that scrolls a view of this body into sight. */
-export const RevealContext = createContext(null);
+import { RevealContext, useReveal } from './useReveal';
 
 /** A padded column that scrolls and keeps the focused field above the keyboard. */
 export default function ScrollBody({ centred, style, children }) {
   const styles = useStyles();
-  const scroller = useRef(null);
-  const column = useRef(null);
-  const reveal = useCallback(
-    (view) =>
-      view?.measureLayout(column.current, (_x, y) =>
-        scroller.current?.scrollTo({ y: Math.max(y - 80, 0) }),
-      ),
-    [],
-  );
+  const { scroller, column, reveal } = useReveal(80);
   return (
     <KeyboardAwareScrollView
       ref={scroller}
       tabIndex={0}
       bottomOffset={72}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={centred && styles.centred}
     >

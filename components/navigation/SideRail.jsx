@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../../theme';
 import Icon from '../ui/Icon';
 import Tap from '../ui/Tap';
@@ -7,8 +8,13 @@ import Text from '../ui/Text';
 /** The dashboard's navigation. `groups` are arrays of `{ name, title, icon, locked, onPress }`. */
 export default function SideRail({ header, groups, current }) {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView role="navigation" style={styles.rail} contentContainerStyle={styles.content}>
+    <ScrollView
+      role="navigation"
+      style={styles.rail}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
+    >
       <View style={styles.header}>{header}</View>
       {groups.map((items) => (
         <View key={items[0].name} style={styles.group}>

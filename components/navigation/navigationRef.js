@@ -6,6 +6,12 @@ export const navigationRef = createNavigationContainerRef();
 export const leave = (navigation) =>
   navigation.canGoBack() ? navigation.goBack() : navigation.dispatch(StackActions.replace('Tabs'));
 
+/** What opens Sign in again, if that is the way out of `failure`. */
+export const signInFor = (failure) =>
+  failure?.code === 'signedOut' && navigationRef.isReady()
+    ? () => navigationRef.navigate('SignInAgain')
+    : null;
+
 /** Opens a tab from anywhere, closing the screens above it. */
 export const openTab = (screen, params) =>
   navigationRef.navigate('Tabs', { screen, params }, { pop: true });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import VirtualList from '../../lib/VirtualList';
 import { t } from '../../src/i18n';
 import { usePullToSync } from '../../src/shared/sync/usePullToSync';
@@ -35,6 +35,7 @@ export default function PagedList({ query, renderRow, header, empty, filtered, a
           <Loaded query={query}>{() => <Empty {...(filtered ? noMatches : empty)} />}</Loaded>
         }
         onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...usePullToSync()}

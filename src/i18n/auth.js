@@ -50,6 +50,8 @@ export const auth = {
     wrongFactor: 'That code is not right. Enter the one that your authenticator shows now.',
     needsFactor: 'Sign out and in again with your authenticator code, then try this once more.',
     tooOften: 'Too many tries. Wait a minute, then try again.',
+    blocked: 'This account is blocked. Ask whoever runs your Ridgebook server.',
+    noFactors: 'This server does not offer two-step sign-in.',
     closed: 'This server is not taking new accounts.',
   },
   workspace: {

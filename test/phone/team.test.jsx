@@ -1,10 +1,9 @@
 // The server here is a stand-in, so this shows what the screens do with its answers. The calls
 // themselves are tested against Supabase in test/server.
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { useLinkingURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
-import { Linking, Share } from 'react-native';
+import { Share } from 'react-native';
 import App from '../../App';
 import { openTo, screens, tabs } from '../../app/shell/routes';
 import { deviceParts } from '../../lib/device';
@@ -21,14 +20,11 @@ import { deviceValues } from '../../src/shared/db/values';
 import { addInvoice } from '../support/documents';
 import { addPhoto } from '../support/evidence';
 import { press, type } from './support/app';
+import { phone } from './support/phone';
 
 jest.mock('../../lib/supabase', () => ({
   supabase: { auth: {}, functions: {} },
   endSession: async () => undefined,
-}));
-jest.mock('expo-linking', () => ({
-  createURL: (path) => `ridgebook://${path}`,
-  useLinkingURL: jest.fn(),
 }));
 
 const share = jest.spyOn(Share, 'share').mockResolvedValue({});
@@ -78,8 +74,6 @@ async function launchAsAdmin(answers) {
 
 const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 
-beforeEach(() => void useLinkingURL.mockReturnValue(null));
-
 test('an admin assigns, invites, passes a code on, edits access and removes', async () => {
   const ana = row({ email: 'ana@example.com', role: 'field', status: 'invited' });
   const { crew } = await launchAsAdmin({
@@ -126,8 +120,7 @@ test('an admin assigns, invites, passes a code on, edits access and removes', as
 
 test('an invitation’s link leads past Create Workspace to a worker’s projects', async () => {
   const link = `ridgebook://join?code=${CODE}`;
-  useLinkingURL.mockReturnValue(link);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(link);
+  phone.link = link;
   await phoneWith({ accept_invitation: { workspace, member: { ...sam, role: 'field' } } });
   render(<App />);
 

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { themed } from '../../../theme';
 import Text from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** A borderless field in a card: its label, the control, then a hint or the error. */
 export default function FieldFrame({ label, required, hint, error, focused, style, children }) {
   const styles = useStyles();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, focused && (error ? styles.faulty : styles.focused), style]}>
       <Text

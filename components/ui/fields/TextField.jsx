@@ -11,6 +11,8 @@ import FieldFrame from './FieldFrame';
 import { SubmitContext } from './Form';
 
 const EXACT = { autoCapitalize: 'none', autoCorrect: false };
+// A number pad on iOS has no return key; asking for one puts a Done bar above it.
+const pad = (inputMode) => ({ inputMode, enterKeyHint: 'done' });
 
 const KINDS = {
   text: {},
@@ -18,13 +20,14 @@ const KINDS = {
   exact: EXACT,
   long: { multiline: true, textAlignVertical: 'top' },
   email: { ...EXACT, inputMode: 'email' },
-  phone: { inputMode: 'tel' },
+  phone: pad('tel'),
   password: EXACT,
-  code: { ...EXACT, inputMode: 'numeric', autoComplete: 'one-time-code' },
-  integer: { inputMode: 'numeric', selectTextOnFocus: true },
-  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  code: { ...EXACT, ...pad('numeric'), autoComplete: 'one-time-code' },
+  integer: { ...pad('numeric'), selectTextOnFocus: true },
+  decimal: { ...pad('decimal'), selectTextOnFocus: true },
   // The decimal pads of iOS and of phone browsers have no minus sign.
   signed: {
+    ...EXACT,
     keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
     selectTextOnFocus: true,
   },
@@ -57,6 +60,7 @@ export default function TextField({
           ref={ref}
           label={label}
           aria-invalid={fieldState.invalid}
+          accessibilityHint={fieldState.error?.message ?? hint}
           value={value ?? ''}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef } from 'react';
-import { RevealContext } from '../../layout/ScrollBody';
+import { RevealContext } from '../../layout/useReveal';
 
 /** A ref for a control that takes no keyboard focus, so that its error is scrolled into view too. */
 export function useErrorAnchor({ ref: register }) {

@@ -1,7 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { t } from '../../../src/i18n';
 import { useSubmit } from '../../../src/shared/forms/useRuledForm';
-import { RevealContext } from '../../layout/ScrollBody';
 import { askToDiscard } from '../../navigation/useDiscardGuard';
 import Form from '../fields/Form';
 import ButtonPair from './ButtonPair';
@@ -36,11 +35,9 @@ export default function FormSheet({
   );
   return (
     <Sheet {...sheet} onClose={dismiss} footer={buttons}>
-      <RevealContext value={null}>
-        <Form form={form} onSubmit={submit.run}>
-          {children}
-        </Form>
-      </RevealContext>
+      <Form form={form} onSubmit={submit.run}>
+        {children}
+      </Form>
     </Sheet>
   );
 }

@@ -5,8 +5,8 @@ import Toast from './Toast';
 import UpgradeSheet from './UpgradeSheet';
 
 /**
- * Draws toasts, questions and the upgrade sheet. iOS shows a modal only from inside the topmost
- * one, so the app and each open sheet have one of these, and the newest does the drawing.
+ * Draws toasts, questions and the upgrade sheet. They belong above the topmost sheet, so the app
+ * and each open sheet have one of these, and the newest does the drawing.
  */
 export default function Overlays({ onLeave }) {
   const id = useId();
@@ -23,7 +23,7 @@ export default function Overlays({ onLeave }) {
     <>
       {toast && <Toast toast={toast} atTop={hosts.length > 1 || Boolean(question ?? upgrade)} />}
       {question ? (
-        <QuestionSheet {...question} />
+        <QuestionSheet {...question} onLeave={onLeave} />
       ) : (
         upgrade && <UpgradeSheet {...upgrade} onLeave={onLeave} />
       )}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { t } from '../../../src/i18n';
 import { themed } from '../../../theme';
 import Icon from '../Icon';
@@ -6,6 +7,16 @@ import SearchBox from '../SearchBox';
 import Stack from '../Stack';
 import Text from '../Text';
 import Sheet from './Sheet';
+
+/** Keeps its own text: props reach a `Layer` one render late, which would upset a phone's cursor. */
+function Search({ initial, onSearch }) {
+  const [text, setText] = useState(initial);
+  const change = (typed) => {
+    setText(typed);
+    onSearch(typed);
+  };
+  return <SearchBox value={text} onChange={change} />;
+}
 
 /**
  * Picks from `options` of `{ value, label, detail }`. When `value` is an array the rows are
@@ -29,7 +40,7 @@ export default function PickerSheet({
   };
   return (
     <Sheet {...sheet}>
-      {onSearch && <SearchBox value={search} onChange={onSearch} />}
+      {onSearch && <Search initial={search} onSearch={onSearch} />}
       <Stack gap="sm" role={many ? 'group' : 'radiogroup'}>
         {options.map((option) => {
           const chosen = many ? value.includes(option.value) : option.value === value;

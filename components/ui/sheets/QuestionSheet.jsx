@@ -1,4 +1,5 @@
 import { t } from '../../../src/i18n';
+import { signInFor } from '../../navigation/navigationRef';
 import Text from '../Text';
 import ButtonPair from './ButtonPair';
 import SheetFrame from './SheetFrame';
@@ -9,10 +10,23 @@ export default function QuestionSheet({
   action,
   cancel = t('common.cancel'),
   destructive,
+  failure,
   answer,
+  onLeave,
 }) {
   const decline = () => answer(false);
-  const buttons = (
+  const signIn = signInFor(failure);
+  const leaveToSignIn = () => {
+    decline();
+    onLeave?.();
+    signIn();
+  };
+  const buttons = signIn ? (
+    <ButtonPair
+      cancel={{ title: t('auth.notNow'), onPress: decline }}
+      action={{ title: t('auth.signIn'), onPress: leaveToSignIn }}
+    />
+  ) : (
     <ButtonPair
       cancel={cancel && { title: cancel, onPress: decline }}
       action={{

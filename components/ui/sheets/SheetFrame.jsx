@@ -1,75 +1,69 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Animated, Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../../../src/i18n';
-import { themed, useWide } from '../../../theme';
-import IconButton from '../IconButton';
-import Text from '../Text';
+import { themed, useCramped, useWide } from '../../../theme';
+import { RevealContext, useReveal } from '../../layout/useReveal';
+import Layer from './Layer';
+import SheetHead from './SheetHead';
+import { usePullDown } from './usePullDown';
 
 export default function SheetFrame({ title, onClose, footer, scroll = true, above, children }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useWide();
+  const cramped = useCramped();
+  const { grip, pulled } = usePullDown(onClose);
+  const { scroller, column, reveal } = useReveal(48);
+
+  // With little room, a fixed title and buttons would leave none for the fields.
+  const allScrolls = cramped && scroll;
+  const head = <SheetHead {...{ title, onClose }} grip={wide || allScrolls ? null : grip} />;
+  const foot = footer && <View style={styles.body}>{footer}</View>;
+  const margins = { marginTop: top + (cramped ? 12 : 48), marginBottom: bottom + 12 };
+  // The keyboard shortens the sheet. Android and browsers follow the cursor by themselves.
+  const followCursor = () =>
+    Platform.OS === 'ios' && reveal(TextInput.State.currentlyFocusedInput());
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          pointerEvents="box-none"
-          style={[styles.place, wide && styles.centred]}
-        >
-          <View style={[styles.sheet, { marginTop: top + 48, marginBottom: bottom + 12 }]}>
-            {!wide && <View style={styles.handle} />}
-            <View style={styles.head}>
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="heading"
-                align="center"
-                style={styles.title}
-              >
-                {title}
-              </Text>
-              <IconButton
-                icon="x"
-                size={20}
-                color="secondary"
-                label={t('common.close')}
-                onPress={onClose}
-              />
+    <Layer label={title} onClose={onClose}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        pointerEvents="box-none"
+        style={[styles.place, wide && styles.centred, { marginLeft: left, marginRight: right }]}
+      >
+        <Animated.View style={[styles.sheet, margins, pulled]}>
+          {!allScrolls && head}
+          <ScrollView
+            ref={scroller}
+            scrollEnabled={scroll}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            onLayout={followCursor}
+          >
+            <View ref={column} collapsable={false}>
+              {allScrolls && head}
+              <View style={styles.body}>
+                <RevealContext value={reveal}>{children}</RevealContext>
+              </View>
+              {allScrolls && foot}
             </View>
-            <ScrollView
-              scrollEnabled={scroll}
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.body}>{footer}</View>}
-          </View>
-        </KeyboardAvoidingView>
-        {above}
-      </GestureHandlerRootView>
-    </Modal>
+          </ScrollView>
+          {!allScrolls && foot}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {above}
+    </Layer>
   );
 }
 
 const useStyles = themed(({ colors, radius, space, width }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
   place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.md },
   centred: { justifyContent: 'center' },
   sheet: {
@@ -81,15 +75,5 @@ const useStyles = themed(({ colors, radius, space, width }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  handle: {
-    width: 48,
-    height: 5,
-    marginTop: space.sm,
-    alignSelf: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.sunken,
-  },
-  head: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
-  title: { flex: 1, marginLeft: 48 },
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
 }));

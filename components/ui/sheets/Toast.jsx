@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlays } from '../../../src/shared/feedback/feedback';
 import { themed } from '../../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -11,6 +12,8 @@ export default function Toast({ toast, atTop }) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => useOverlays.setState({ toast: null }), toast.until - Date.now());
+    return () => clearTimeout(timer);
   }, [toast]);
 
   return (

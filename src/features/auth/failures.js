@@ -13,15 +13,24 @@ const REFUSALS = {
   email_address_invalid: ['address', 'email'],
   email_not_confirmed: ['unconfirmed', 'email'],
   signup_disabled: ['closed', 'email'],
+  user_banned: ['blocked', 'email'],
   weak_password: ['weakPassword', 'password'],
   same_password: ['samePassword', 'password'],
   otp_expired: ['wrongCode', 'code'],
   mfa_verification_failed: ['wrongFactor', 'code'],
   mfa_challenge_expired: ['wrongFactor', 'code'],
+  mfa_totp_enroll_not_enabled: ['noFactors'],
   insufficient_aal: ['needsFactor'],
   over_request_rate_limit: ['tooOften'],
   over_email_send_rate_limit: ['tooOften'],
 };
+
+const ENDED = [
+  'refresh_token_not_found',
+  'refresh_token_already_used',
+  'session_expired',
+  'bad_jwt',
+];
 
 const general = (code, cause) => new Refusal(t(`common.error.${code}`), { code, cause });
 
@@ -30,7 +39,8 @@ export function authRefusal(error) {
   if (key) return new Refusal(t(`auth.error.${key}`), { field, code: error.code });
   if (error.message.includes(TIMED_OUT)) return general('timeout');
   if (error.status === 0) return new Refusal(t('auth.error.offline'), { code: 'offline' });
-  return general(error.name === 'AuthSessionMissingError' ? 'signedOut' : 'server', error);
+  const ended = error.name === 'AuthSessionMissingError' || ENDED.includes(error.code);
+  return general(ended ? 'signedOut' : 'server', error);
 }
 
 /** The data of an Auth call, within 15 s however many requests it makes, or a refusal to show. */

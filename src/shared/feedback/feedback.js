@@ -15,12 +15,9 @@ export const useOverlays = create(() => ({
 }));
 
 const TOAST_MS = 3000;
-let toastTimer;
 
 export function toast(message) {
-  clearTimeout(toastTimer);
-  toastTimer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
-  useOverlays.setState({ toast: { message } });
+  useOverlays.setState({ toast: { message, until: Date.now() + TOAST_MS } });
 }
 
 /** Asks `{ title, message, action, cancel, destructive }` and resolves to whether the user agreed. */
@@ -64,5 +61,6 @@ export function showFailure(error, form) {
     message: messageOf(error),
     action: t('common.ok'),
     cancel: null,
+    failure: error,
   });
 }
