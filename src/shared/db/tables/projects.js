@@ -28,7 +28,7 @@ export const projectTables = {
       client.phone?.replace(/\D/g, ''),
       client.address,
     ],
-    indexes: ['(searchText) where deletedAt is null'],
+    indexes: ['((archivedAt is not null), searchText) where deletedAt is null'],
   },
 
   projects: {
