@@ -25,7 +25,9 @@ export function checkNotBefore(payment, day) {
 
 export function checkValues(reader, { paidOn, reference, note, why, detail }) {
   if (paidOn > reader.today()) throw new Refusal(t('payments.error.future'), { field: 'paidOn' });
-  for (const [field, value] of Object.entries({ reference, note, why, ...detail })) {
+  // `photoFileId` is a generated UUID, not user input, and its digits can pass the Luhn check.
+  const { photoFileId, ...detailInputs } = detail ?? {};
+  for (const [field, value] of Object.entries({ reference, note, why, ...detailInputs })) {
     if (typeof value === 'string' && holdsCardNumber(value)) {
       throw new Refusal(t('payments.error.cardNumber'), { field });
     }

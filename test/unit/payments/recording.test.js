@@ -8,6 +8,7 @@ import {
   waiveLateFee,
 } from '../../../src/features/payments/api';
 import { holdsCardNumber } from '../../../src/features/payments/cardNumbers';
+import { storeBytes } from '../../../src/shared/media/localFiles';
 import { signOff } from '../../support/documents';
 import { openBooks } from '../../support/ledger';
 
@@ -124,6 +125,14 @@ test('card numbers are told from other long numbers', () => {
   ];
   const others = ['4242', '021000021123456', '20270301000012345678', '555-201-3344 555-201-3345'];
   expect([...cards, ...others].filter(holdsCardNumber)).toEqual(cards);
+});
+
+test('a check payment is saved when its photoFileId matches the card number pattern', async () => {
+  const file = { id: '8a706a3c-4358-4467-8526-1a1e344c2059', variant: 'check', mime: 'image/jpeg' };
+  expect(holdsCardNumber(file.id)).toBe(true);
+  const photo = await storeBytes(books.store, new Uint8Array(8), file);
+  await books.pay(null, 1000, { method: 'check', photo });
+  expect((await books.account()).entries).toMatchObject([{ detail: { photoFileId: file.id } }]);
 });
 
 test('a likely duplicate is found before saving, and is not flagged once confirmed', async () => {
