@@ -30,7 +30,9 @@ async function gatherEvidence(page) {
 }
 
 async function expectStampAndMarks(pdf, { time, hash }) {
-  for (const words of [NOTE, LABEL.text, time, hash]) expect(pdf.text).toContain(words);
+  // A caption wraps at the photo's width, so line breaks are normalized to spaces.
+  const normalizedText = pdf.text.replace(/\s+/g, ' ');
+  for (const expected of [NOTE, LABEL.text, time, hash]) expect(normalizedText).toContain(expected);
   const photo = await printedPhoto(pdf);
 
   const stamp = [time, `SHA-256 ${hash}`];
