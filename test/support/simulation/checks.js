@@ -96,6 +96,18 @@ export async function expectConverged(server, { admins, worker }) {
   );
 }
 
+/** Whether the outbox replaced the unlogged `entry` with the next unlogged edit of the same row. */
+function wasCoalesced(entry, queued) {
+  if (entry.activity) return false;
+  return queued.some(
+    (next) =>
+      !next.activity &&
+      next.entityId === entry.entityId &&
+      next.seq === entry.seq + 1 &&
+      next.baseEditedAt === entry.baseEditedAt,
+  );
+}
+
 /**
  * Each typed value still stands, was replaced by someone who saw it, or is in a lost-edit notice.
  * A worker is told nothing about evidence that they may no longer see.
@@ -103,9 +115,10 @@ export async function expectConverged(server, { admins, worker }) {
 function expectEditsAccountedFor(server, { queued, sent, purged }, notices) {
   const typedIn = (value) => JSON.stringify(value).match(/typed \d+ /g) ?? [];
   const onlyIn = (one, other) => typedIn(one).filter((text) => !typedIn(other).includes(text));
-  const edits = sent.filter(
-    ({ entity, entityId }) => tables[entity].mode === 'edit' && !idsOf(purged).includes(entityId),
-  );
+  const edits = sent
+    .filter((entry) => tables[entry.entity].mode === 'edit')
+    .filter((entry) => !idsOf(purged).includes(entry.entityId))
+    .filter((entry) => !wasCoalesced(entry, queued));
   const accounted = new Set([
     ...edits.flatMap(({ entity, entityId }) =>
       typedIn(server[entity].find(({ id }) => id === entityId)),
