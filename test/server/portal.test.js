@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { dueDateOf } from '#invoicing/dates.js';
-import { contentOf } from '#invoicing/ledger/content.js';
+import { buildSignoffContent } from '#invoicing/ledger/content.js';
 import { saveClient } from '../../src/features/clients/api';
 import { voidDocument } from '../../src/features/documents/api';
 import { readSettlement, recordPayment } from '../../src/features/payments/api';
@@ -54,7 +54,7 @@ test('an estimate goes from sent to viewed to approved, and a link preview views
   const { status, signoff } = await settled(estimate);
   expect(status).toBe('approved');
   expect(signoff).toMatchObject({ channel: 'portal', comment: 'Start Monday', createdBy: null });
-  expect(signoff.content).toEqual(contentOf(estimate));
+  expect(signoff.content).toEqual(buildSignoffContent(estimate, []));
   const signature = await store.get('files', signoff.signatureFileId);
   expect(await dataUriOf(store, signature)).toMatch(/^data:image\/svg\+xml;base64,PHN2Zy/);
   expect(
@@ -138,7 +138,9 @@ test('a page opened before an edit cannot be signed, but a payment meanwhile is 
 
   // A phone that had not heard of the sign-off edits again.
   await change('documents', invoice.id, { taxRate: '50' });
+  await change('evidence', photo.id, { note: 'Rot everywhere' });
   const { html } = await openPortal(link);
+  expect(html).toContain('Rot under the ridge');
   expect(html).toContain('$140.00');
   expect(html).not.toContain('$300.00');
 });

@@ -1,4 +1,4 @@
-import { recordSending, saveDocument } from '../../src/features/documents/api';
+import { convertEstimate, recordSending, saveDocument } from '../../src/features/documents/api';
 import {
   describeEvidence,
   listEvidence,
@@ -13,12 +13,13 @@ import {
 } from '../../src/features/evidence/api';
 import { markedPicture, stampedClip } from '../../src/features/evidence/clientCopy';
 import { gridRows } from '../../src/features/evidence/gridRows';
+import { documentPaper } from '../../src/features/paper/api';
 import { saveProject } from '../../src/features/projects/api';
 import { fileOf } from '../../src/shared/media/localFiles';
 import { localStore, setLocalPlan } from '../support/device';
 import { addEstimate, addInvoice, signOff } from '../support/documents';
 import { addPhoto } from '../support/evidence';
-import { ARROW, BOX, markColorsAt } from '../support/marks';
+import { ARROW, BOX, LABEL, markColorsAt } from '../support/marks';
 import { renderImage } from '../support/skia';
 
 async function site() {
@@ -76,6 +77,35 @@ test('evidence that a client signed for stays, even if another device edited it 
   await signOff(store, await addEstimate(store, { projectId, evidenceIds: [id] }));
   await sql("update {documents} set evidenceIds = '[]'");
   await expect(removeEvidence(store, [id])).rejects.toThrow('EST-0001');
+});
+
+describe('evidence edited after a sign-off', () => {
+  let store;
+  let estimate;
+
+  beforeEach(async () => {
+    const fixture = await site();
+    store = fixture.store;
+    const id = await fixture.shoot({ annotations: [LABEL], note: 'North ridge' });
+    estimate = await addEstimate(store, { projectId: fixture.projectId, evidenceIds: [id] });
+    await signOff(store, estimate);
+    await saveMarks(store, id, [{ ...LABEL, text: 'Rotten deck' }]);
+    await describeEvidence(store, id, { note: 'Whole roof' });
+  });
+
+  async function getPrintedLabelAndNote(documentId) {
+    const { html } = await documentPaper(store, documentId);
+    return html.match(/Split ridge cap|North ridge|Rotten deck|Whole roof/g);
+  }
+
+  test('prints as it was signed on the signed estimate', async () => {
+    expect(await getPrintedLabelAndNote(estimate.id)).toEqual(['Split ridge cap', 'North ridge']);
+  });
+
+  test('prints with the edits on the invoice converted from that estimate', async () => {
+    const invoice = await convertEstimate(store, estimate.id);
+    expect(await getPrintedLabelAndNote(invoice.id)).toEqual(['Rotten deck', 'Whole roof']);
+  });
 });
 
 test('a field worker changes only their own evidence', async () => {

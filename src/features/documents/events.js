@@ -1,5 +1,5 @@
 // What happens to a document after it is written. Each act adds a row, from which status follows.
-import { contentOf } from '#invoicing/ledger/content.js';
+import { buildSignoffContent, contentOf } from '#invoicing/ledger/content.js';
 import { numberOf } from '#invoicing/numbers.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
@@ -7,6 +7,7 @@ import { readOnlyRefusal } from '../../shared/access/planLimits';
 import { derivedId } from '../../shared/db/ids';
 import { sameValue } from '../../shared/db/validate';
 import { currentLook } from '../branding/api';
+import { evidenceByIds } from '../evidence/api';
 import { fixLateFee } from '../payments/api';
 import { requireSettlement } from './read';
 import { refuseIf, signoffProblem, voidProblem } from './rules';
@@ -74,10 +75,11 @@ export const signInPerson = (store, shown, { signerName, decision, comment, sign
   store.write(async (tx) => {
     const settlement = await requireSettlement(tx, shown.id);
     const { document } = settlement;
-    const content = contentOf(document);
     refuseIf(signoffProblem(settlement));
     await checkNotReadOnly(tx, document);
-    if (!sameValue(content, contentOf(shown))) throw new Refusal(t('documents.signoff.changed'));
+    if (!sameValue(contentOf(document), contentOf(shown))) {
+      throw new Refusal(t('documents.signoff.changed'));
+    }
     if (decision === 'approved' && !signature) {
       throw new Refusal(t('documents.signoff.signFirst'), { field: 'signature' });
     }
@@ -90,7 +92,7 @@ export const signInPerson = (store, shown, { signerName, decision, comment, sign
         signerName,
         decision,
         comment,
-        content,
+        content: buildSignoffContent(document, await evidenceByIds(tx, document.evidenceIds)),
         channel: 'in_person',
         signatureFileId: signature?.id,
         signedAt: tx.now(),

@@ -1,6 +1,6 @@
 import { rpc } from '../_shared/database.js';
 import { sha256 } from '../_shared/hash.js';
-import { contentOf } from '../_shared/invoicing/ledger/content.js';
+import { buildSignoffContent } from '../_shared/invoicing/ledger/content.js';
 import { LIMITS } from '../_shared/invoicing/limits.js';
 import { MEDIA_BUCKET, objectKey } from '../_shared/invoicing/objects.js';
 import { signatureSvg } from '../_shared/invoicing/signature.js';
@@ -12,11 +12,10 @@ import { readText } from '../_shared/text.js';
 export const fingerprintOf = ({ settlement, look, client, project, evidence }) =>
   sha256(
     JSON.stringify([
-      contentOf(settlement.document),
+      buildSignoffContent(settlement.document, evidence),
       settlement.lateFee,
       [look.name, look.currency, look.standardTerms],
       [client?.name, project?.name, project?.siteAddress],
-      evidence.map(({ id, annotations, note, stage }) => [id, annotations, note, stage]),
     ]),
   );
 
@@ -70,7 +69,7 @@ export async function signOff(service, token, body) {
     await rpc(service, 'portal_sign', {
       p_token: token,
       p_revision: body.fingerprint === fingerprintOf(shared) ? document.revision : null,
-      p_signoff: { ...answer, id, content: contentOf(document) },
+      p_signoff: { ...answer, id, content: buildSignoffContent(document, shared.evidence) },
       p_file: file,
     });
   } catch (error) {

@@ -7,6 +7,7 @@
 //   images      addresses: { signature, signoff, photos: { [evidenceId]: { src, href } } }. `src` is
 //               the stamped print copy, and `href` makes the picture a link. Any may be missing
 import { dayOf } from '../dates.js';
+import { applySignedSnapshot } from '../ledger/content.js';
 import { paperOf } from './page.js';
 import {
   detailed,
@@ -102,8 +103,8 @@ const signers = ({ settlement: { signoff }, look, images }, { day }) => [
   },
 ];
 
-function attached({ evidenceIds }, evidence) {
-  const byId = new Map(evidence.map((item) => [item.id, item]));
+function getAttachedEvidence({ document: { evidenceIds }, signoff }, evidence) {
+  const byId = new Map(evidence.map((item) => [item.id, applySignedSnapshot(item, signoff)]));
   return evidenceIds.map((id) => byId.get(id)).filter((item) => item && !item.deletedAt);
 }
 
@@ -132,7 +133,11 @@ export function renderDocument(input, frame) {
     below,
     signatures(signers(input, formats)),
   ];
-  const appendix = gallery(attached(document, evidence), images.photos ?? {}, photosPerRowOf(look));
+  const appendix = gallery(
+    getAttachedEvidence(settlement, evidence),
+    images.photos ?? {},
+    photosPerRowOf(look),
+  );
   const title = `${summary.title} ${summary.number} from ${look.name}`;
   return paperOf({ ...frame, look, title, body, appendix });
 }
