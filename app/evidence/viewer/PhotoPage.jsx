@@ -1,5 +1,6 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { useEffect, useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import { useFileUri } from '../../../src/shared/media/useFileUri';
 import Still, { FileImage } from '../Still';
 import Picture, { PageProblem } from './Picture';
@@ -7,6 +8,9 @@ import Picture, { PageProblem } from './Picture';
 const TAP_ZOOM = 3;
 // Enough to see single pixels of a 50 MP photo on a phone.
 const MOST_ZOOM = 12;
+// Android throws on drawing a bitmap over 100 MB (26 MP). With `contentFit: 'fill'` and
+// `allowDownscaling`, expo-image decodes at full resolution there and downsamples only above that.
+const FULL_RESOLUTION_PROPS = { contentFit: 'fill', allowDownscaling: Platform.OS === 'android' };
 
 /**
  * A photo, or the frame of a video that is not in front. Only the `active` page loads the full
@@ -41,7 +45,7 @@ export default function PhotoPage({ evidence, marks, original, active, ref }) {
           loading={active && !full.uri && !full.error}
         >
           {Boolean(printId) && !(original && active) && <Still evidence={evidence} />}
-          <FileImage uri={full.uri} allowDownscaling={false} cachePolicy="none" />
+          <FileImage uri={full.uri} cachePolicy="none" {...FULL_RESOLUTION_PROPS} />
         </Picture>
       </Zoomable>
       <PageProblem error={full.error} />
