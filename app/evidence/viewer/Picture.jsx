@@ -50,7 +50,12 @@ export function PageProblem({ error }) {
 }
 
 const useStyles = themed(({ radius, space }) => ({
-  frame: { position: 'absolute', justifyContent: 'center', pointerEvents: 'none' },
+  frame: {
+    position: 'absolute',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backgroundColor: ON_BLACK.control,
+  },
   fill: { position: 'absolute', inset: 0 },
   stamp: {
     position: 'absolute',

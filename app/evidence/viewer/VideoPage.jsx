@@ -7,7 +7,7 @@ import { Refusal } from '../../../lib/errors';
 import { useDarkroom } from '../../../providers/DarkroomProvider';
 import { t } from '../../../src/i18n';
 import { themed } from '../../../theme';
-import { ClipSurface, useClip } from '../clip';
+import { ClipSurface, useClip, useCurrentTime } from '../clip';
 import { clipTime } from '../labels';
 import { ON_BLACK } from '../onBlack';
 import Tool from '../Tool';
@@ -15,10 +15,17 @@ import Picture, { PageProblem } from './Picture';
 
 const SKIP_SECONDS = 5;
 
-function Controls({ player, seconds, disabled }) {
+/** `durationMs` is null if the recording device could not decode the clip. */
+function getDurationSeconds(player, durationMs) {
+  if (durationMs) return durationMs / 1000;
+  return Number.isFinite(player.duration) ? player.duration : 0;
+}
+
+function Controls({ player, durationMs, disabled }) {
   const styles = useStyles();
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
-  const { currentTime } = useEvent(player, 'timeUpdate', { currentTime: 0 });
+  const currentTime = useCurrentTime(player);
+  const durationSeconds = getDurationSeconds(player, durationMs);
 
   function play() {
     if (player.duration > 0 && player.duration - player.currentTime < 0.1) player.replay();
@@ -34,9 +41,14 @@ function Controls({ player, seconds, disabled }) {
         onPress={isPlaying ? () => player.pause() : play}
       />
       <View style={styles.progress}>
-        <Meter label={t('evidence.viewer.played')} value={currentTime} max={seconds} />
+        <Meter
+          label={t('evidence.viewer.played')}
+          value={currentTime}
+          max={durationSeconds}
+          style={styles.track}
+        />
         <Text variant="caption" figures color={ON_BLACK.secondary}>
-          {`${clipTime(currentTime)} / ${clipTime(seconds)}`}
+          {`${clipTime(currentTime)} / ${clipTime(durationSeconds)}`}
         </Text>
       </View>
       <Tool
@@ -72,7 +84,7 @@ function Clip({ fileId, ...picture }) {
       </Picture>
       <Controls
         player={player}
-        seconds={picture.evidence.durationMs / 1000}
+        durationMs={picture.evidence.durationMs}
         disabled={!uri || Boolean(problem)}
       />
       <PageProblem error={problem} />
@@ -103,5 +115,6 @@ const useStyles = themed(({ space, width }) => ({
     paddingHorizontal: space.sm,
     paddingTop: space.sm,
   },
+  track: { backgroundColor: ON_BLACK.track },
   progress: { flex: 1, gap: space.xs, paddingHorizontal: space.sm },
 }));

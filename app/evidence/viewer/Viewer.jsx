@@ -71,7 +71,12 @@ export default function Viewer({ viewing, attached, onShow }) {
       actions={barActions}
     >
       {failure && !EXPECTED.includes(failure.code) && !evidence.stampedId && (
-        <Notice tone="danger" message={failure.message} style={styles.notice} />
+        <Notice
+          tone="danger"
+          title={t('evidence.viewer.notStamped')}
+          message={failure.message}
+          style={styles.notice}
+        />
       )}
       <Pager viewing={viewing} renderPage={renderPage} onShow={onShow} />
       <Stack gap="sm" style={styles.foot}>
