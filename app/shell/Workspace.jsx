@@ -32,7 +32,8 @@ function Frame() {
       {black && <StatusBar style="light" />}
       {wide && <SideRail header={<WorkspaceBadge />} groups={groups} current={place} />}
       <View role="main" style={{ flex: 1 }}>
-        <SyncBanner />
+        {/* Toggling the banner would resize the canvas in the middle of a gesture. */}
+        {!blackScreen && <SyncBanner />}
         <MenuContext value={menu.groups}>
           <Navigator onPlaceChange={setPlace} onBlackChange={setBlackScreen} />
         </MenuContext>
