@@ -5,11 +5,13 @@ import { useAging } from '../../src/features/reports/queries';
 import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { useStore } from '../../src/shared/query/storeContext';
+import { useTheme } from '../../theme';
 import DocumentCard, { DocumentColumns } from '../documents/DocumentCard';
 
 /** The invoices in one aging bucket. */
 export default function AgingScreen({ route: { params } }) {
   const format = useFormat();
+  const { space } = useTheme();
   const spans = agingSpans(useStore().today());
   const { bucket, from, to } = spans.find((span) => span.bucket === params.bucket) ?? spans[0];
   const invoices = useDocumentPages({ kind: 'invoice', status: 'unpaid', due: [from, to] });
@@ -17,7 +19,7 @@ export default function AgingScreen({ route: { params } }) {
 
   const header = owed?.count > 0 && (
     <>
-      <Text variant="small" color="secondary">
+      <Text figures weight="semibold" style={{ paddingBottom: space.xs }}>
         {t('reports.owedOn', { count: owed.count, amount: format.money(owed.balance) })}
       </Text>
       <DocumentColumns />

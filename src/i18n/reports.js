@@ -12,7 +12,6 @@ export const reports = {
   profitNote: 'Revenue is money applied to invoices, without its tax. Expenses include theirs.',
   revenue: 'Revenue',
   expenses: 'Expenses',
-  totalExpenses: 'Total expenses',
   profit: 'Profit',
   loss: 'Loss',
 
@@ -21,7 +20,6 @@ export const reports = {
   taxNote: 'Each payment carries its share of its invoice’s tax.',
   taxNoteHeld:
     'Each payment carries its share of its invoice’s tax. Deposits and credit, %{held} at the end of this period, count once they are applied to an invoice.',
-  beforeTax: 'Revenue before tax',
   held: 'Change in deposits and credit held',
   excess: 'Refunded in excess',
   received: 'Money received',

@@ -17,11 +17,11 @@ export function profitSection({ revenue, slices, profitAndLoss }) {
     },
     rows: [
       row('revenue', revenue, true),
+      row('expenses', expenses, true),
       ...byCategory.map(({ category, amount }) => ({
         label: t(`expenses.category.${category}`),
         amount,
       })),
-      row('totalExpenses', expenses, true),
       row(profit < 0 ? 'loss' : 'profit', profit, true),
     ],
   };
@@ -35,8 +35,8 @@ export const taxSection = (
   note: t(heldAtEnd ? 'reports.taxNoteHeld' : 'reports.taxNote', { held: format.money(heldAtEnd) }),
   chart: { labels: pluck(slices, 'label'), series: [series('tax', pluck(slices, 'tax'))] },
   rows: [
+    row('revenue', revenue),
     row('tax', tax, true),
-    row('beforeTax', revenue),
     ...[row('held', held), row('excess', 0 - excess)].filter(({ amount }) => amount),
     row('received', received, true),
   ],
