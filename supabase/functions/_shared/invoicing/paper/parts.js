@@ -8,6 +8,11 @@ import { moneyLabel, priceLabel } from '../money.js';
 const each = (list, draw) => list.filter(Boolean).map(draw);
 const when = (value, draw) => (value ? draw(value) : null);
 
+// Longer text gets the CSS class `long`, which reduces its font size or widens its column.
+const MAX_NAME_LENGTH = 48;
+const MAX_AMOUNT_LENGTH = 11;
+const getLengthClass = (text, maxLength) => (text?.length > maxLength ? 'long' : '');
+
 /** `{ money(cents), price(decimal), number(decimal), day(day) }` in a look's currency and locale. */
 export const formatsOf = ({ currency, locale }) => ({
   money: (cents) => moneyLabel(cents, currency, locale),
@@ -30,7 +35,7 @@ export const letterhead = (look, { title, number }) => markup`
           markup`<div class="logo ${look.logoSize} ${look.logoTone}"><img src="${logo}" alt="Logo"></div>`,
       )}
       <div class="business">
-        <p class="name"><bdi>${look.name}</bdi></p>
+        <p class="name ${getLengthClass(look.name, MAX_NAME_LENGTH)}"><bdi>${look.name}</bdi></p>
         ${spans(look.address?.split(/\s*\n\s*/) ?? [])}
         ${spans([look.phone, look.email])}
         ${spans([
@@ -50,7 +55,7 @@ const pairs = (rows) =>
   );
 
 const party = ({ title, name, lines = [] }) => markup`
-  <div class="party">
+  <div class="party ${getLengthClass(name, MAX_NAME_LENGTH)}">
     <h2>${title}</h2>
     <p class="name"><bdi>${name}</bdi></p>
     ${each(lines, (line) => markup`<p class="typed">${line}</p>`)}
@@ -58,11 +63,9 @@ const party = ({ title, name, lines = [] }) => markup`
 
 const headline = ({ label, value, detail, seal }) => markup`
   <div class="headline">
-    <div>
-      <h2>${label}</h2>
-      <p class="amount">${value}</p>
-      ${when(detail, () => markup`<p class="detail">${detail}</p>`)}
-    </div>
+    <h2>${label}</h2>
+    <p class="amount ${getLengthClass(value, MAX_AMOUNT_LENGTH)}">${value}</p>
+    ${when(detail, () => markup`<p class="detail">${detail}</p>`)}
     ${when(seal, ({ text, tone }) => markup`<p class="seal ${tone}">${text}</p>`)}
   </div>`;
 

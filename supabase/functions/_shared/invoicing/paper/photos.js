@@ -4,29 +4,52 @@ import { stampLines } from '../stamp.js';
 
 const STAGES = { before: 'Before', during: 'During', after: 'After' };
 
-// How high a picture may stand, in percent of its column's width, so that whole rows fill a page.
-const TALLEST = { 1: 61, 2: 117, 3: 106, 4: 134 };
-const BESIDE_CAPTION = 73;
+// Keyed by photos per row, in percent of the content width. `maxHeight` lets whole rows fill a page.
+// A single column leaves space for the caption beside the image.
+const ROW_LAYOUTS = {
+  1: { columnWidth: 70, maxHeight: 61 },
+  2: { columnWidth: 47.5, maxHeight: 55 },
+  3: { columnWidth: 32, maxHeight: 34 },
+  4: { columnWidth: 23.5, maxHeight: 31.5 },
+};
 
-function picture(item, { src, href } = {}, name, across) {
-  const shape = item.width > 0 && item.height > 0 ? item.width / item.height : 4 / 3;
-  const style = `width: ${Math.min(across === 1 ? BESIDE_CAPTION : 100, TALLEST[across] * shape).toFixed(3)}%`;
+const formatPercent = (value) => `${value.toFixed(3)}%`;
+const getAspectRatio = ({ width, height }) => (width > 0 && height > 0 ? width / height : 4 / 3);
+
+/** Returns CSS `{ figure, picture }` widths that give portrait and landscape `items` equal heights. */
+function computeWidths(items, columnCount) {
+  const { columnWidth, maxHeight } = ROW_LAYOUTS[columnCount];
+  // Clamped so that a panorama leaves enough width for the adjacent captions.
+  const ratios = items.map((item) => Math.min(Math.max(getAspectRatio(item), 3 / 4), 3 / 2));
+  const rowHeight = (columnWidth * items.length) / ratios.reduce((sum, ratio) => sum + ratio);
+  return items.map((item, index) => {
+    const cellWidth = rowHeight * ratios[index];
+    const figureWidth = columnCount === 1 ? 100 : cellWidth;
+    const imageWidth = Math.min(cellWidth, Math.min(rowHeight, maxHeight) * getAspectRatio(item));
+    return {
+      figure: formatPercent(figureWidth),
+      picture: formatPercent((100 * imageWidth) / figureWidth),
+    };
+  });
+}
+
+function renderPicture(item, { src, href } = {}, name, width) {
   const content = [
-    markup`<i style="padding-top: ${(100 / shape).toFixed(3)}%"></i>`,
+    markup`<i style="padding-top: ${formatPercent(100 / getAspectRatio(item))}"></i>`,
     src
       ? markup`<img src="${src}" alt="${name}">${marksSvg(item.annotations, item.width, item.height)}`
       : markup`<span class="absent">This picture is not available yet.</span>`,
   ];
   return src && href
-    ? markup`<a class="picture" style="${style}" href="${href}">${content}</a>`
-    : markup`<div class="picture" style="${style}">${content}</div>`;
+    ? markup`<a class="picture" style="width: ${width}" href="${href}">${content}</a>`
+    : markup`<div class="picture" style="width: ${width}">${content}</div>`;
 }
 
-function photo(item, position, image, across) {
+function renderFigure(item, position, image, widths) {
   const name = `${item.type === 'video' ? 'Video' : 'Photo'} ${position}`;
   return markup`
-    <figure class="photo">
-      ${picture(item, image, name, across)}
+    <figure class="photo" style="--width: ${widths.figure}">
+      ${renderPicture(item, image, name, widths.picture)}
       <figcaption>
         <b>${[name, STAGES[item.stage]].filter(Boolean).join(' · ')}</b>
         <span class="typed">${item.note}</span>
@@ -35,15 +58,18 @@ function photo(item, position, image, across) {
     </figure>`;
 }
 
-/** Evidence with its marks and captions, `across` to a row. Each row is a block that never splits. */
-export function gallery(evidence, images, across) {
-  const photos = evidence.map((item, index) => photo(item, index + 1, images[item.id], across));
-  return Array.from(
-    { length: Math.ceil(photos.length / across) },
-    (_, row) => markup`
+/** Evidence with its marks and captions, `columnCount` to a row. Each row is a block that never splits. */
+export const gallery = (evidence, images, columnCount) =>
+  Array.from({ length: Math.ceil(evidence.length / columnCount) }, (_, rowIndex) => {
+    const offset = rowIndex * columnCount;
+    const items = evidence.slice(offset, offset + columnCount);
+    const widths = computeWidths(items, columnCount);
+    const figures = items.map((item, index) =>
+      renderFigure(item, offset + index + 1, images[item.id], widths[index]),
+    );
+    return markup`
       <section class="photos">
-        ${row === 0 && markup`<h2>Job-site evidence</h2>`}
-        <div class="photo-row across-${across}">${photos.slice(row * across, (row + 1) * across)}</div>
-      </section>`,
-  );
-}
+        ${rowIndex === 0 && markup`<h2>Job-site evidence</h2>`}
+        <div class="photo-row across-${columnCount}">${figures}</div>
+      </section>`;
+  });

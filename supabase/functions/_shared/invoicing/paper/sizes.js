@@ -6,8 +6,14 @@ const SIZES = {
 
 const MARGIN = 48;
 
+/** Android's WebView loads HTML as a base64 data URL, which Chromium limits to 20 MiB. */
+export const MAX_HTML_BYTES = 15_000_000;
+
 /** The room around the sheet in a preview. */
 export const PREVIEW_GUTTER = 24;
+
+/** The offset of the content from the top of a preview. */
+export const PREVIEW_INSET = PREVIEW_GUTTER + MARGIN;
 
 /** A sheet of 'letter' or 'a4', with its `margin`, its printable part and its preview's width. */
 export function sheetOf(paper) {
@@ -16,7 +22,8 @@ export function sheetOf(paper) {
     ...size,
     margin: MARGIN,
     innerWidth: size.width - 2 * MARGIN,
-    innerHeight: size.height - 2 * MARGIN,
+    // Print engines round differently, and an overflow of 1 px would add a blank page.
+    safeHeight: size.height - 2 * MARGIN - 4,
     previewWidth: size.width + 2 * PREVIEW_GUTTER,
   };
 }

@@ -23,7 +23,7 @@ body {
 .typed { white-space: pre-line; unicode-bidi: plaintext; text-align: left; }
 .name { font-weight: 700; }
 
-.letterhead, .brand, .parties, .headline, .sums, .signatures, .photo-row { display: flex; }
+.letterhead, .brand, .parties, .sums, .signatures, .photo-row { display: flex; }
 .letterhead, .parties, .sums, .signatures, .photos, .closing, .rows tr { break-inside: avoid; }
 .letterhead { justify-content: space-between; gap: 1.2em 2em; }
 .brand { align-items: center; gap: .8em 1.3em; min-width: 0; }
@@ -35,9 +35,11 @@ body {
 .business p:not(.name) { font-size: .9em; }
 .business span:not(:last-child)::after { content: '\\a0\\a0\\b7\\a0'; }
 .business .name, .title h1 { line-height: 1.15; }
+.sheet .business .name.long { font-size: 1.15em; }
 
 .parties { flex-wrap: wrap; align-items: flex-start; gap: 1.4em 2em; }
 .party { flex: 1 1 10em; }
+.party.long { flex-grow: 6; }
 .party .typed, .facts dt, .totals .memo, .headline .detail { color: ${MUTED}; }
 .facts > div, .totals > div { display: flex; justify-content: space-between; gap: 1.5em; }
 .facts > div + div { margin-top: .2em; }
@@ -45,12 +47,13 @@ body {
 .glance { display: flex; max-width: 100%; }
 .glance:empty { display: none; }
 .glance:only-child { flex: 1; }
-.headline { flex-wrap: wrap; align-items: center; justify-content: space-between; gap: .5em 1em; }
+.headline { display: grid; grid-template-columns: 1fr auto; align-items: center; }
+.amount, .detail { grid-column: 1 / -1; }
 .sheet .headline h2 { margin-bottom: .1em; }
 .amount { color: ${accent.ink}; font-weight: 700; line-height: 1.1; }
 .seal {
-  padding: .1em .55em; border: .14em solid; border-radius: .25em; color: ${MUTED}; background: #fff;
-  font-size: 1.3em; font-weight: 700; letter-spacing: .05em; white-space: nowrap;
+  grid-area: 1 / 2; margin-left: .8em; padding: .1em .55em; border: .14em solid; border-radius: .25em;
+  color: ${MUTED}; background: #fff; font-size: 1.1em; font-weight: 700; letter-spacing: .05em; white-space: nowrap;
 }
 .seal.good { color: #14692F; }
 .seal.bad { color: #B3160C; }
@@ -62,6 +65,7 @@ body {
 .rows th { padding: .75em 1em; font-size: .8em; letter-spacing: .06em; text-transform: uppercase; }
 .rows td { border-bottom: 1px solid ${RULE}; }
 .rows th:not(.wide) { width: 1%; }
+.rows th.figures:nth-last-child(-n + 2) { width: 14%; }
 .rows .figures { min-width: 72px; text-align: right; }
 .rows td.wide { white-space: pre-line; unicode-bidi: plaintext; }
 .rows small { display: inline-block; margin-left: .7em; }
@@ -87,12 +91,10 @@ body {
 
 .sheet > .photos + .photos { margin-top: 1.1em; }
 .photo-row { gap: 1.2em 2%; align-items: flex-start; }
+.photo { width: var(--width); }
 .across-1 { padding-bottom: .4em; }
-.across-1 .photo { display: flex; gap: .5em 1.4em; width: 100%; align-items: flex-start; }
+.across-1 .photo { display: flex; gap: .5em 1.4em; align-items: flex-start; }
 .across-2 { column-gap: 5%; }
-.across-2 .photo { width: 47.5%; }
-.across-3 .photo { width: 32%; }
-.across-4 .photo { width: 23.5%; }
 .picture { display: block; flex: none; position: relative; overflow: hidden; background: #EEF0F3; }
 .picture > i { display: block; }
 .picture > :not(i) { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }

@@ -20,7 +20,8 @@ export const classicStyles = ({ primary, accent }) => `
 .glance { flex-direction: column; min-width: 22em; border: 1px solid ${GRID}; }
 .headline, .facts { padding: .6em .8em; }
 .headline + .facts { border-top: 1px solid ${GRID}; }
-.amount { font-size: 1.7em; }
+.amount { grid-column: 1; font-size: 1.7em; }
+.seal { grid-row: 1 / 3; font-size: 1em; }
 
 .rows th { border: solid ${primary.ink}; border-width: 1px 0; color: ${primary.ink}; background: ${primary.tint}; }
 .rows th, .rows td { border-right: 1px solid ${GRID}; }

@@ -17,10 +17,10 @@ export const compactStyles = ({ primary, accent }) => `
 
 .parties { padding: .9em 1.1em; border-left: 4px solid ${accent.fill}; background: ${primary.tint}; }
 .glance { flex-direction: row-reverse; justify-content: space-between; gap: 1em 2.5em; }
-.headline { flex-flow: column; align-items: flex-end; justify-content: flex-start; text-align: right; }
+.headline { display: block; text-align: right; }
 .sheet .headline h2 { text-align: inherit; }
 .amount { color: ${primary.ink}; font-size: 1.8em; }
-.seal { font-size: 1.2em; }
+.seal { display: inline-block; margin-top: .3em; }
 
 .rows th { padding: .5em .95em; color: ${primary.onFill}; background: ${primary.fill}; font-size: .85em; }
 .rows td { padding: .22em .8em; border: 0; }

@@ -29,7 +29,7 @@ export const pageRule = (sheet, title) => `
  * page, the sticky footer sinks to the bottom.
  */
 export const sheetStyles = (sheet) => `
-.sheet { box-sizing: content-box; width: ${sheet.innerWidth}px; min-height: ${sheet.innerHeight - 8}px; }
+.sheet { box-sizing: content-box; width: ${sheet.innerWidth}px; min-height: ${sheet.safeHeight - 1}px; }
 .closing:last-child { position: sticky; top: ${sheet.height}px; }
 @media screen {
   .sheet {
@@ -53,8 +53,9 @@ export const screenStyles = `
   .logo img { max-width: min(15em, 100vw - 116px); }
   .title { max-width: none; text-align: left; }
   .parties .glance { flex-direction: column; width: 100%; min-width: 0; }
-  .headline { flex-flow: row wrap; align-items: center; text-align: left; }
+  .parties .headline { display: grid; text-align: left; }
   .amount { font-size: min(2.4em, 10vw); }
+  .amount.long { font-size: min(1.8em, 7vw); }
   .photo-row .photo { width: 100%; }
   .totals { min-width: 0; max-width: none; }
   .picture { min-width: 100%; }

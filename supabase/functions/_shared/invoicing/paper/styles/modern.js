@@ -21,6 +21,8 @@ ${primary.plate === primary.fill ? '.logo.light { padding: 0; }' : ''}
 }
 .sheet .headline h2 { color: ${accent.ink}; }
 .amount { font-size: 3.2em; letter-spacing: -.025em; }
+.amount.long { font-size: 2.2em; }
+.seal { margin-bottom: .3em; font-size: 1em; }
 .facts { display: flex; flex-wrap: wrap; justify-content: space-between; gap: .4em 1.2em; }
 .facts > div, .facts > div + div { display: block; margin: 0; }
 .facts dt { font-size: .9em; }
