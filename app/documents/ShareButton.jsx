@@ -1,5 +1,6 @@
 import { Button } from '../../components/ui';
 import { sharePdf } from '../../lib/pdf';
+import { renderImage } from '../../lib/skia';
 import { useDarkroom } from '../../providers/DarkroomProvider';
 import { useSync } from '../../providers/SyncProvider';
 import { checkNumbered, recordSending, requireSettlement } from '../../src/features/documents/api';
@@ -21,7 +22,7 @@ export default function ShareButton({ id, style }) {
     checkNumbered(document);
     // A shot taken a moment ago may still be stamping. The paper's warning counts any that fail.
     await Promise.allSettled(document.evidenceIds.map((evidenceId) => printCopyOf(evidenceId)));
-    const paper = await documentPaper(store, id, { preview: true });
+    const paper = await documentPaper(store, id, { preview: true, renderImage });
     const question = { title, message: paper.warning, action: t('documents.shareAnyway') };
     if (paper.warning && !(await ask(question))) return;
 

@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { renderImage } from '../../../lib/skia';
 import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
 import { useStore } from '../../shared/query/storeContext';
 import { documentPaper } from '../paper/api';
@@ -19,7 +20,9 @@ export const useDocumentCount = (filter, options) =>
 export const useDocument = (id) => useLocalQuery('document', id, readDocument);
 
 export const usePreview = (id) =>
-  useLocalQuery('documentPreview', id, (store) => documentPaper(store, id, { preview: true }));
+  useLocalQuery('documentPreview', id, (store) =>
+    documentPaper(store, id, { preview: true, renderImage }),
+  );
 
 export const useRoomRefusal = (kind) => useLocalQuery('documentRoom', kind, roomRefusal).data;
 

@@ -1,45 +1,16 @@
 import { renderDocument } from '#invoicing/paper/document.js';
 import { t } from '../../i18n';
-import { fileOf } from '../../shared/media/localFiles';
-import { dataUriOf } from '../../shared/media/openFile';
 import { currentLook, readKeptLook } from '../branding/api';
 import { evidenceByIds } from '../evidence/api';
 import { readSettlement } from '../payments/api';
+import { readDataUri, readPrintCopies } from './images';
 
-const PHOTOS_AT_ONCE = 6;
-
-/** A file row as a data URI; null if there is no row, or its bytes have not arrived on this device. */
-export async function inlined(store, file) {
-  try {
-    return file ? await dataUriOf(store, file) : null;
-  } catch (error) {
-    if (error.code === 'notArrived') return null;
-    throw error;
-  }
-}
-
-const inlinedById = async (store, id) => inlined(store, await store.get('files', id));
+const readDataUriById = async (store, id) => readDataUri(store, await store.get('files', id));
 
 /** `look`, or today's, with its `logo` inlined and so ready for `paperOf`. */
 export async function lookWithImages(store, look) {
   const chosen = look ?? (await currentLook(store));
-  return { ...chosen, logo: await inlinedById(store, chosen.logoFileId) };
-}
-
-async function printCopies(store, evidence) {
-  const photos = {};
-  let failures = 0;
-  async function read({ id }) {
-    const file = await fileOf(store, id, 'print');
-    // On a weak signal each fetch takes its whole timeout to fail, so a few failures end the fetching.
-    const worthTrying = file && (file.localPath || failures < PHOTOS_AT_ONCE);
-    photos[id] = { src: worthTrying ? await inlined(store, file) : null };
-    if (worthTrying) failures = photos[id].src ? 0 : failures + 1;
-  }
-  for (let start = 0; start < evidence.length; start += PHOTOS_AT_ONCE) {
-    await Promise.all(evidence.slice(start, start + PHOTOS_AT_ONCE).map(read));
-  }
-  return photos;
+  return { ...chosen, logo: await readDataUriById(store, chosen.logoFileId) };
 }
 
 /** Going out is what fixes a late fee, so a preview shows the pending one as charged. */
@@ -51,7 +22,7 @@ const asGoingOut = ({ pendingLateFee, ...settlement }) => ({
 });
 
 /** All that `renderDocument` takes but the look, with images inlined; null if there is no such document. */
-async function readContent(store, documentId, { preview, maxPhotos }) {
+async function readContent(store, documentId, { preview, maxPhotos, renderImage }) {
   const settlement = await readSettlement(store, documentId);
   if (!settlement) return null;
   const { document, signoff } = settlement;
@@ -62,9 +33,9 @@ async function readContent(store, documentId, { preview, maxPhotos }) {
     project: await store.get('projects', document.projectId),
     evidence,
     images: {
-      signature: await inlinedById(store, document.signatureFileId),
-      signoff: await inlinedById(store, signoff?.signatureFileId),
-      photos: await printCopies(store, evidence),
+      signature: await readDataUriById(store, document.signatureFileId),
+      signoff: await readDataUriById(store, signoff?.signatureFileId),
+      photos: await readPrintCopies(store, evidence, renderImage),
     },
   };
 }
@@ -99,9 +70,10 @@ async function warningOf(store, { settlement: { document, signoff }, images }, l
  * An invoice or estimate as `{ html, name, paper, warning }`, for `HtmlPage` and `sharePdf`; null if
  * there is no such document. `warning` says which of its images have not arrived, or is null.
  * It also has the `lateFee` that it prints, which in a `preview` is what sending it today would add.
+ * `renderImage`, from lib/skia.js, is required only if the photos exceed `PHOTO_BUDGET_BYTES`.
  */
-export async function documentPaper(store, documentId, { preview } = {}) {
-  const content = await readContent(store, documentId, { preview });
+export async function documentPaper(store, documentId, { preview, renderImage } = {}) {
+  const content = await readContent(store, documentId, { preview, renderImage });
   if (!content) return null;
   const look = await lookWithImages(store, await readKeptLook(store, documentId));
   return {
