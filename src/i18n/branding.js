@@ -9,6 +9,8 @@ export const branding = {
   enlarge: 'Enlarge preview',
   shrink: 'Back to the controls',
   notCopied: 'The browser did not allow copying. Copy this by hand: %{message}',
+  pdfTooLarge:
+    'This PDF would be over 15 MB, which is more than a phone can make. Attach fewer photos, or send the portal link.',
   business: {
     title: 'Business details',
     saved: 'Business details saved',

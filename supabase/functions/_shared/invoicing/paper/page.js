@@ -15,9 +15,6 @@ const forPrint = (sheet, title) => markup`
   <style>${trusted(sheetStyles(sheet))}</style>
   <style id="page-rule">${trusted(pageRule(sheet, title))}</style>`;
 
-/** A paper's HTML for a printer that is told the sheet and its margins in another way. */
-export const withoutPageRule = (html) => html.replace(/<style id="page-rule">[^<]*<\/style>/, '');
-
 const forScreen = markup`
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <style>${trusted(screenStyles)}</style>`;
