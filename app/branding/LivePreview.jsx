@@ -46,7 +46,7 @@ const useStyles = themed(({ colors, radius, space }) => ({
   caption: { padding: space.xs },
   enlarge: {
     position: 'absolute',
-    right: space.lg,
+    left: space.lg,
     bottom: space.sm,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PREVIEW_GUTTER, sheetOf } from '#invoicing/paper/sizes.js';
+import { PREVIEW_INSET, sheetOf } from '#invoicing/paper/sizes.js';
 import { t } from '../../src/i18n';
 
 export default function HtmlPage({ html, paper, reveal }) {
@@ -13,7 +13,7 @@ export default function HtmlPage({ html, paper, reveal }) {
     const { head, body } = new DOMParser().parseFromString(html, 'text/html');
     page.documentElement.replaceChildren(head, body);
     const part = reveal && page.querySelector(reveal);
-    if (part) page.defaultView.scrollTo(0, part.offsetTop - 2 * PREVIEW_GUTTER);
+    if (part) page.defaultView.scrollTo(0, part.offsetTop - PREVIEW_INSET);
   }, [page, html, reveal]);
 
   const scale = room && Math.min(1, room.width / sheetOf(paper).previewWidth);

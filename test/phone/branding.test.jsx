@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import {
@@ -9,6 +9,9 @@ import {
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { MAX_HTML_BYTES } from '#invoicing/paper/sizes.js';
+import HtmlPage from '../../components/ui/HtmlPage';
+import { sharePdf } from '../../lib/pdf';
 import { readProfile } from '../../src/features/branding/api';
 import { NAVY, ORANGE, addNumbered, logoPng } from '../support/branding';
 import { launchApp, press, type } from './support/app';
@@ -66,6 +69,7 @@ test('a logo from the library, a color and a template reach the shared PDF', asy
   expect(sheet).toMatchObject({ width: 595, height: 842, margins: { top: 36, left: 36 } });
   expect(html).toMatch(/#1177EE.*data:image\/png/s);
   expect(html.includes('@page')).toBe(Platform.OS === 'android');
+  expect(html.includes('<script>')).toBe(Platform.OS === 'ios');
   expect(decodeURI(shareAsync.mock.calls[0][0])).toMatch(/INV-0001 from Summit Roofing\.pdf$/);
 });
 
@@ -89,4 +93,18 @@ test('on Free, business details are saved, and saving branding offers the upgrad
     licenseNumber: 'RC-48213',
     templateId: 'classic',
   });
+});
+
+test('the preview remounts with the latest HTML after its process is killed', async () => {
+  render(<HtmlPage html="initial" reveal=".letterhead" />);
+  screen.rerender(<HtmlPage html="edited" reveal=".letterhead" />);
+  const killedView = screen.getByLabelText('Preview');
+  fireEvent(killedView, Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone');
+  expect(killedView).not.toBeOnTheScreen();
+  await expectInPreview('edited');
+});
+
+test('HTML over the size limit is rejected with a message', async () => {
+  const html = 'x'.repeat(MAX_HTML_BYTES + 1);
+  await expect(sharePdf({ html, name: 'Invoice', paper: 'letter' })).rejects.toThrow(/over 15 MB/);
 });
