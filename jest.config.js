@@ -10,6 +10,9 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 
+// Excludes @likashefqet, whose worklets need the Babel plugin.
+const PRECOMPILED_MODULE_PATTERN = String.raw`/node_modules/((?!@likashefqet).+/lib/(module|commonjs)|uuid)/.+\.js$`;
+
 const node = (displayName, folder) => ({
   displayName,
   testEnvironment: 'node',
@@ -24,6 +27,7 @@ const phone = (displayName) => ({
   modulePathIgnorePatterns: ['<rootDir>/(bench|.cache)/'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.js'],
+  transform: { [PRECOMPILED_MODULE_PATTERN]: '<rootDir>/test/phone/support/esbuildTransformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
 });
 
