@@ -11,8 +11,9 @@ function isSecretKey(key) {
 function serverSettings(env) {
   const url = env[URL_NAME]?.trim().replace(/\/+$/, '');
   const key = env[KEY_NAME]?.trim();
+  const isStoreBuild = STORE_PROFILES.includes(env.EAS_BUILD_PROFILE);
   if (!url && !key) {
-    if (STORE_PROFILES.includes(env.EAS_BUILD_PROFILE)) {
+    if (isStoreBuild) {
       throw new Error(`The ${env.EAS_BUILD_PROFILE} build needs ${URL_NAME} and ${KEY_NAME}.`);
     }
     return undefined;
@@ -22,6 +23,9 @@ function serverSettings(env) {
   }
   if (!/^https?:\/\/\S+$/.test(url)) {
     throw new Error(`${URL_NAME} must be an address that starts with https:// or http://.`);
+  }
+  if (isStoreBuild && !url.startsWith('https:')) {
+    throw new Error(`${URL_NAME} must start with https://: release builds block cleartext HTTP.`);
   }
   if (isSecretKey(key)) {
     throw new Error(

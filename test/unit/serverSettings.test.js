@@ -21,5 +21,6 @@ test.each([
   [settings('example.com', 'key'), /https:/],
   [settings(URL, 'sb_secret_x'), /secret key/],
   [settings(URL, tokenFor('service_role')), /secret key/],
+  [settings('http://example.com', 'key', 'preview'), /cleartext HTTP/],
   [settings('', '', 'production'), /production build needs/],
 ])('anything else stops it with the cause %#', (build, message) => expect(build).toThrow(message));
