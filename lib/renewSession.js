@@ -10,8 +10,12 @@ async function renew() {
     auth: { persistSession: false, autoRefreshToken: false, detectSessionInUrl: false },
     global: { fetch: timedFetch },
   });
-  const renewed = await auth.refreshSession(JSON.parse(await secrets.getItem(SESSION_KEY)));
+  const storedSession = await secrets.getItem(SESSION_KEY);
+  const renewed = await auth.refreshSession(JSON.parse(storedSession));
   await auth.dispose();
+  // A sign-out or another account's sign-in during the refresh takes precedence over its result.
+  const hasSessionChanged = (await secrets.getItem(SESSION_KEY)) !== storedSession;
+  if (hasSessionChanged) return supabase.auth.getSession();
   return renewed.error ? renewed : supabase.auth.setSession(renewed.data.session);
 }
 

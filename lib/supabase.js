@@ -5,7 +5,7 @@ import { secrets } from './secrets';
 import { timedFetch } from './timedFetch';
 
 export const SESSION_KEY = 'ridgebook.session';
-const SIGN_OUT_PATIENCE_MS = 3000;
+const SIGN_OUT_TIMEOUT_MS = 3000;
 
 const settings = Constants.expoConfig?.extra?.supabase;
 
@@ -27,8 +27,8 @@ if (supabase && Platform.OS !== 'web') {
 /** Signs this device out. Offline the SDK keeps its session, so the stored copy is removed too. */
 export async function endSession() {
   let timer;
-  const patience = new Promise((resolve) => (timer = setTimeout(resolve, SIGN_OUT_PATIENCE_MS)));
-  await Promise.race([supabase?.auth.signOut({ scope: 'local' }), patience]);
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, SIGN_OUT_TIMEOUT_MS)));
+  await Promise.race([supabase?.auth.signOut({ scope: 'local' }), timeout]);
   clearTimeout(timer);
   await secrets.removeItem(SESSION_KEY);
 }

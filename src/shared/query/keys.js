@@ -4,4 +4,5 @@ export const keys = {
   store: (store) => ['local', store.membership.key],
   device: (name, params) => ['device', name, params ?? null],
   server: (name, params) => ['server', name, params ?? null],
+  allServer: () => ['server'],
 };
