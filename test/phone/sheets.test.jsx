@@ -1,17 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
-import { launchApp, press, type } from './support/app';
+import { Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { STROKES } from '../support/documents';
+import { launchApp, press, pressHardwareBack, type } from './support/app';
 
 const heading = (name) => screen.findByRole('heading', { name });
 
 /** Android's Back, or VoiceOver's escape gesture, while the sheet with this title is on top. */
 async function backOutOf(title) {
   const top = await heading(title);
-  await act(async () =>
-    Platform.OS === 'android'
-      ? DeviceEventEmitter.emit('hardwareBackPress')
-      : void fireEvent(top, 'accessibilityEscape'),
-  );
+  if (Platform.OS === 'android') await pressHardwareBack();
+  else await act(async () => void fireEvent(top, 'accessibilityEscape'));
 }
 
 test('going back closes one sheet at a time, and asks before typed text is lost', async () => {
@@ -35,4 +35,18 @@ test('going back closes one sheet at a time, and asks before typed text is lost'
   else await press('Back');
   await press('Discard');
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+});
+
+test('going back asks before a drawn signature is discarded', async () => {
+  await launchApp();
+  await press('Money', 'tab');
+  await press('New invoice');
+  await press('Your signature: Tap to sign');
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+  const points = STROKES[0].map(([x, y]) => ({ x, y }));
+  await act(async () => fireGestureHandler(gesture, points));
+
+  await backOutOf('Your signature');
+
+  expect(await heading('Discard your changes?')).toBeOnTheScreen();
 });

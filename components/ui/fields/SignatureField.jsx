@@ -5,6 +5,7 @@ import { signatureSvg } from '#invoicing/signature.js';
 import { t } from '../../../src/i18n';
 import { storeBytes } from '../../../src/shared/media/localFiles';
 import { useStore } from '../../../src/shared/query/storeContext';
+import { askToDiscard } from '../../navigation/useDiscardGuard';
 import IconButton from '../IconButton';
 import ButtonPair from '../sheets/ButtonPair';
 import Sheet from '../sheets/Sheet';
@@ -31,6 +32,10 @@ function SignatureSheet({ title, onSigned, onClose }) {
     onClose();
   }
 
+  async function confirmClose() {
+    if (strokes.length === 0 || (await askToDiscard())) onClose();
+  }
+
   const buttons = (
     <ButtonPair
       cancel={{ title: t('common.clear'), onPress: () => setStrokes([]) }}
@@ -38,7 +43,7 @@ function SignatureSheet({ title, onSigned, onClose }) {
     />
   );
   return (
-    <Sheet title={title} scroll={false} onClose={onClose} footer={buttons}>
+    <Sheet title={title} scroll={false} onClose={confirmClose} footer={buttons}>
       <SignaturePad label={t('documents.signature.pad')} {...{ strokes, setStrokes }} />
       <Text
         role={problem ? 'alert' : undefined}

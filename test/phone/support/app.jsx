@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import App from '../../../App';
 import { deviceParts } from '../../../lib/device';
 import { createWorkspace } from '../../../src/features/workspaces/api';
@@ -8,6 +9,11 @@ import { setLocalPlan } from '../../support/device';
 export async function press(name, role = 'button') {
   const target = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => void fireEvent.press(target));
+}
+
+/** Android only. */
+export async function pressHardwareBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export async function type(label, text) {
