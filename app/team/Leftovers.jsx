@@ -6,20 +6,18 @@ import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { extensionOf } from '../../src/shared/media/localFiles';
 import { useFileUri } from '../../src/shared/media/useFileUri';
-import { useStore } from '../../src/shared/query/storeContext';
 import { themed } from '../../theme';
 import { recordTitle } from '../sync/labels';
 import { passOn } from './passOn';
 
 function Capture({ capture }) {
   const styles = useStyles();
-  const store = useStore();
-  const { type, capturedAt, thumb, original } = capture;
+  const { type, capturedAt, previewFileId } = capture;
   const when = useFormat().moment(capturedAt);
-  const { uri } = useFileUri(thumb ?? (type === 'photo' ? original : null));
+  const { uri } = useFileUri(previewFileId);
 
   async function share(variant) {
-    const { localPath: path, mime } = await store.get('files', capture[variant]);
+    const { path, mime } = capture[variant];
     const name = `${formatDate(capturedAt, 'yyyy-MM-dd HH.mm.ss')} ${variant}.${extensionOf(mime)}`;
     await shareFile({ path, mime, name });
   }

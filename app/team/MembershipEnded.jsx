@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useBackButton } from '../../components/navigation/useBackButton';
 import { Button, Card, CentredScreen, Row } from '../../components/ui';
 import { useSession } from '../../providers/SessionProvider';
 import { t } from '../../src/i18n';
@@ -17,13 +18,15 @@ export default function MembershipEnded({ leftovers }) {
   const invitedAgain = useInvitationCode();
   const [step = invitedAgain && 'join', setStep] = useState();
   const title = t('team.ended.title', { name: useAccess().workspaceName });
+  const closeStep = () => setStep(null);
+  useBackButton(step ? closeStep : null);
 
   const erase = () => eraseMembership(device, membership).then(reload);
   async function askToErase() {
     if (await askToDelete(t('team.ended.erase'), t('team.ended.eraseMessage'))) await erase();
   }
 
-  const back = <Button variant="link" title={t('common.back')} onPress={() => setStep(null)} />;
+  const back = <Button variant="link" title={t('common.back')} onPress={closeStep} />;
   if (step === 'create') return <CreateWorkspaceScreen>{back}</CreateWorkspaceScreen>;
   if (step === 'join') {
     return (

@@ -3,7 +3,7 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import App from '../../App';
 import { openTo, screens, tabs } from '../../app/shell/routes';
 import { deviceParts } from '../../lib/device';
@@ -19,7 +19,7 @@ import { putRows } from '../../src/shared/db/rows';
 import { deviceValues } from '../../src/shared/db/values';
 import { addInvoice } from '../support/documents';
 import { addPhoto } from '../support/evidence';
-import { press, type } from './support/app';
+import { press, pressHardwareBack, type } from './support/app';
 import { phone } from './support/phone';
 
 jest.mock('../../lib/supabase', () => ({
@@ -189,6 +189,17 @@ test('the last admin hands over and leaves, then sends on what never uploaded', 
   await press('Delete');
   await screen.findByRole('button', { name: 'Create workspace' });
   expect(await listMemberships(device, user.id)).toEqual([]);
+});
+
+test('back from a former member’s join form returns to their unsent work', async () => {
+  await openAccountAsLastAdmin();
+  await press('Leave this workspace');
+  await handOverToLee('Leave');
+  await press('Join with an invitation code');
+
+  await (Platform.OS === 'android' ? pressHardwareBack() : press('Back'));
+
+  await see('You are no longer in Summit Roofing');
 });
 
 test('deleting the account warns of unsent work, and needs a successor', async () => {

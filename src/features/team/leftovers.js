@@ -1,25 +1,50 @@
 import { UNSENT } from '../../shared/media/uploadQueue';
+import { originalPathOf } from '../capture/shots';
+
+const LOCAL_FILE = 'from {files} where ownerId = e.id and localPath is not null';
+
+async function listUnsentCaptures(store) {
+  const rows = await store.all(
+    `select e.id, e.type, e.capturedAt,
+       json_object('path', f.localPath, 'mime', f.mime) as original,
+       (select json_object('path', localPath, 'mime', mime) ${LOCAL_FILE} and variant = 'stamped') as stamped,
+       coalesce((select id ${LOCAL_FILE} and variant = 'thumb'), iif(e.type = 'photo', f.id, null)) as previewFileId
+     from {evidence} e join {files} f on f.ownerId = e.id and f.variant = 'original'
+     where e.deletedAt is null and ${UNSENT} order by e.capturedAt`,
+  );
+  return rows.map((row) => ({
+    ...row,
+    original: JSON.parse(row.original),
+    stamped: JSON.parse(row.stamped),
+  }));
+}
+
+/** A shot that was being saved when the membership ended has an original file but no evidence row. */
+async function listUncommittedCaptures(store) {
+  const jobs = await store.all('select shot from {darkroom} where shot is not null order by rowid');
+  return jobs.map((job) => {
+    const { id, type, capturedAt, mime } = JSON.parse(job.shot);
+    const original = { path: originalPathOf(store, { id, mime }), mime };
+    return { id, type, capturedAt, original, stamped: null, previewFileId: null };
+  });
+}
+
+/** The invoice may have been purged, so `paidFor` comes from the payment's queued activity entry. */
+const listUnsentPayments = (store) =>
+  store.rows(
+    'payments',
+    `select p.*, (select max(activity ->> 'label') from {outbox} where groupId = o.groupId) as paidFor
+     from {outbox} o join {payments} p on p.id = o.entityId
+     where o.entity = 'payments' and p.kind != 'review' order by o.seq`,
+  );
 
 /**
- * What only this device has and nobody could make again: `captures` whose original never reached
- * the server, with their files' ids by variant, and `payments` that never did. A payment's invoice
- * may have been purged, so what it was `paidFor` comes from its queued activity entry.
+ * The `captures` and `payments` that exist only on this device. A capture's `original` is
+ * `{ path, mime }`, and so is its `stamped`, which is null until that copy has been rendered.
  */
 export async function listLeftovers(store) {
-  const copy = (variant) =>
-    `(select id from {files} where ownerId = e.id and variant = '${variant}' and localPath is not null)`;
   return {
-    captures: await store.all(
-      `select e.id, e.type, e.capturedAt, f.id as original,
-         ${copy('stamped')} as stamped, ${copy('thumb')} as thumb
-       from {evidence} e join {files} f on f.ownerId = e.id and f.variant = 'original'
-       where e.deletedAt is null and ${UNSENT} order by e.capturedAt`,
-    ),
-    payments: await store.rows(
-      'payments',
-      `select p.*, (select max(activity ->> 'label') from {outbox} where groupId = o.groupId) as paidFor
-       from {outbox} o join {payments} p on p.id = o.entityId
-       where o.entity = 'payments' and p.kind != 'review' order by o.seq`,
-    ),
+    captures: [...(await listUnsentCaptures(store)), ...(await listUncommittedCaptures(store))],
+    payments: await listUnsentPayments(store),
   };
 }
