@@ -34,6 +34,7 @@ module.exports = () => ({
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './scripts/withAndroidStorage',
+    './scripts/withoutBackgroundFetch',
     [
       'expo-camera',
       { cameraPermission: CAMERA, microphonePermission: MICROPHONE, barcodeScannerEnabled: false },
