@@ -9,9 +9,14 @@ const SETTINGS = /^(BILLING_ADAPTER|NODE_ENV|EXPO_PUBLIC_\w+)$/;
 
 /** The environment of a fresh clone: no server, no billing adapter and no .env. */
 function bareEnvironment() {
-  const kept = Object.entries(process.env).filter(([name]) => !SETTINGS.test(name));
-  const expo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
-  return { ...Object.fromEntries(kept), ...expo };
+  const inheritedVariables = Object.entries(process.env).filter(([name]) => !SETTINGS.test(name));
+  return {
+    ...Object.fromEntries(inheritedVariables),
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_DOTENV: '1',
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
+  };
 }
 
 const run = (args, env) => execFileSync(process.execPath, args, { cwd: ROOT, env });
