@@ -21,7 +21,6 @@ import { routes as plans } from '../plans/routes';
 import { routes as projects } from '../projects/routes';
 import { routes as reports } from '../reports/routes';
 import { routes as sync } from '../sync/routes';
-import { routes as tasks } from '../tasks/routes';
 import { routes as team } from '../team/routes';
 
 // In the order of the tabs and menus.
@@ -31,7 +30,6 @@ const routes = [
   documents,
   more,
   evidence,
-  tasks,
   payments,
   clients,
   expenses,
