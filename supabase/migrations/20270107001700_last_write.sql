@@ -73,11 +73,13 @@ begin
   last_device := before ->> 'device_id';
   last_edit := before ->> 'edited_at';
 
-  -- A change that was refused at first can come again after a later one, which has made it moot.
+  -- A lower `sequence` than the stored one is a retry that a later change has superseded, or an edit
+  -- from a device restored from a backup. The device drops the report if its row equals the server's.
   if last_device = p_writer.device_id and p_change -> 'sequence' < before -> 'device_sequence'
     and base is distinct from last_edit
   then
     perform private.update_row(target.name, row_id, '{}');
+    perform private.report_lost_edit(p_writer.workspace_id, p_writer.device_id, target.name, row_id);
     return;
   end if;
 

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { removeClient, saveClient } from '../../src/features/clients/api';
 import { saveDocument, voidDocument } from '../../src/features/documents/api';
 import { readItem, saveItem } from '../../src/features/inventory/api';
@@ -5,10 +6,12 @@ import { moveStock } from '../../src/features/inventory/moves';
 import { recordPayment } from '../../src/features/payments/api';
 import { removeProject, saveProject } from '../../src/features/projects/api';
 import { listDescribedNotices, listRefused, restoreLostEdit } from '../../src/features/sync/api';
+import { openStore } from '../../src/shared/db/store';
 import { unsentCount } from '../../src/shared/sync/outbox';
 import { discardSave, retrySave } from '../../src/shared/sync/refusals';
 import { syncOnce } from '../../src/shared/sync/syncOnce';
 import { newOwner } from '../support/accounts';
+import { nodeDevice } from '../support/device';
 import { columnOf, secondDevice, syncInOrder } from '../support/devices';
 import { addInvoice, signOff } from '../support/documents';
 import { addTinyPhoto } from '../support/simulation/actions';
@@ -84,6 +87,26 @@ test('everyone whose edit a stale device replaces is told', async () => {
   await syncInOrder(office, stale, phone, office);
   const told = await Promise.all([phone, office, stale].map(lostFields));
   expect(told.map((notices) => notices.length)).toEqual([1, 1, 0]);
+});
+
+test('a phone restored from a backup is told when its stale edit loses', async () => {
+  const { store, device, supabase } = await newOwner();
+  const { id } = await saveClient(store, { name: 'Dana' });
+  await syncOnce(store);
+  const backupPath = path.join(device.folder, 'backup.db');
+  await device.db.run('vacuum into ?', [backupPath]);
+  await saveClient(store, { id, name: 'Dana R.' });
+  await saveClient(store, { id, name: 'Dana Reyes' });
+  await syncOnce(store);
+
+  const restoredDevice = await nodeDevice({ supabase, database: backupPath });
+  const restoredStore = await openStore(restoredDevice, store.membership);
+  await saveClient(restoredStore, { id, name: 'Dana Ruiz' });
+  await syncOnce(restoredStore);
+
+  expect(await lostFields({ store: restoredStore })).toEqual([
+    [{ key: 'name', mine: 'Dana Ruiz', theirs: 'Dana Reyes' }],
+  ]);
 });
 
 test('an edit of a document that was signed meanwhile loses, and its author is told', async () => {
