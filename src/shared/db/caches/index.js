@@ -2,7 +2,7 @@
 // transaction, whether a user or a pull made the change.
 import { refreshAccounts } from './accounts';
 
-const NEXT_DEFERRED = 'select clientId from {deferred_accounts} order by clientId limit 50';
+const NEXT_DEFERRED = 'select clientId from {deferred_accounts} order by clientId limit 20';
 
 const deferring = new WeakSet();
 
