@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useBackButton } from '../../components/navigation/useBackButton';
 import { Button, IconButton, Stack, Text } from '../../components/ui';
 import { t } from '../../src/i18n';
 import { useWide } from '../../theme';
@@ -9,6 +11,8 @@ import Tool from './Tool';
 export default function SelectionBar({ ids, projectId, onEnd }) {
   const wide = useWide();
   const actions = useEvidenceActions({ ids, projectId, onChanged: onEnd });
+  const isFocused = useIsFocused();
+  useBackButton(isFocused ? onEnd : null);
   const tool = { onPage: true, disabled: !ids.length };
   return (
     <Stack row={wide} gap="sm">
