@@ -37,9 +37,11 @@ export default function Pager({
     .maxPointers(1)
     .activeOffsetX([-24, 24])
     .onUpdate(({ translationX }) => position.set(index - translationX / stride))
-    .onEnd(({ translationX, velocityX }) =>
-      scheduleOnRN(release, (translationX + velocityX * CARRY_SECONDS) / stride),
-    );
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      // A second pointer (the start of a pinch) cancels the pan, which must not change the page.
+      const projectedOffset = isCompleted ? translationX + velocityX * CARRY_SECONDS : 0;
+      scheduleOnRN(release, projectedOffset / stride);
+    });
   const sliding = useAnimatedStyle(() => ({
     transform: [{ translateX: -position.get() * stride }],
   }));

@@ -17,11 +17,11 @@ export default function Picture({ evidence, marks, drawStamp, loading, children 
     <Fitted evidence={evidence}>
       {(frame) => (
         <View style={[styles.frame, frame]}>
-          {loading && <Spinner />}
           <View accessible role="img" aria-label={label} style={styles.fill}>
             {children}
             {marks.length > 0 && <Marks marks={marks} width={frame.width} height={frame.height} />}
           </View>
+          {loading && <Spinner />}
           {drawStamp && (
             <View style={styles.stamp}>
               {stampLines(evidence).map((line) => (

@@ -10,6 +10,7 @@ import { themed } from '../../../theme';
 import { ClipSurface, useClip, useCurrentTime } from '../clip';
 import { clipTime } from '../labels';
 import { ON_BLACK } from '../onBlack';
+import Still from '../Still';
 import Tool from '../Tool';
 import Picture, { PageProblem } from './Picture';
 
@@ -67,11 +68,14 @@ function Controls({ player, durationMs, disabled }) {
   );
 }
 
-function Clip({ fileId, ...picture }) {
+function Clip({ fileId, evidence, marks, drawStamp }) {
   const inFront = useIsFocused();
   const { player, uri, error } = useClip(fileId);
   const { status } = useEvent(player, 'statusChange', { status: 'idle' });
   const problem = error ?? (status === 'error' && new Refusal(t('evidence.viewer.cannotPlay')));
+  const isPlayable = Boolean(uri) && !problem;
+  // The poster is the print copy, which has the stamp burned in.
+  const showPoster = !isPlayable && Boolean(evidence.printId);
 
   useEffect(() => {
     if (!inFront) player.pause();
@@ -79,14 +83,16 @@ function Clip({ fileId, ...picture }) {
 
   return (
     <>
-      <Picture {...picture} loading={!uri && !error}>
+      <Picture
+        evidence={evidence}
+        marks={marks}
+        drawStamp={drawStamp && !showPoster}
+        loading={!uri && !error}
+      >
         {Boolean(uri) && <ClipSurface player={player} />}
+        {showPoster && <Still evidence={evidence} />}
       </Picture>
-      <Controls
-        player={player}
-        durationMs={picture.evidence.durationMs}
-        disabled={!uri || Boolean(problem)}
-      />
+      <Controls player={player} durationMs={evidence.durationMs} disabled={!isPlayable} />
       <PageProblem error={problem} />
     </>
   );
