@@ -26,6 +26,13 @@ function FirstFrame({ fileId }) {
   return <ClipSurface player={useClip(fileId).player} />;
 }
 
+/** Returns the load error when `Still` has no file to display (e.g. not downloaded), else null. */
+export function useStillError({ originalId, thumbId, printId }) {
+  const thumbnail = useFileUri(thumbId);
+  const { error = null } = useFileUri(printId ?? originalId);
+  return thumbnail.uri ? null : error;
+}
+
 /**
  * The best screen-sized picture of a piece of evidence. Each better copy is laid over the last as it
  * is made or arrives, so nothing flickers; until the first, the original stands in.

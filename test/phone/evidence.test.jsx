@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { dueDateOf } from '#invoicing/dates.js';
 import { stampTime } from '#invoicing/stamp.js';
 import { recordSending } from '../../src/features/documents/api';
-import { readEvidence } from '../../src/features/evidence/api';
+import { readEvidence, saveMarks } from '../../src/features/evidence/api';
 import { saveProject } from '../../src/features/projects/api';
 import { addInvoice } from '../support/documents';
 import { addPhoto } from '../support/evidence';
@@ -23,13 +24,13 @@ const layOut = () =>
     for (const view of asking) view.props.onLayout({ nativeEvent: { layout: ROOM } });
   });
 
-function touch(points) {
+function touch(points, finalState = State.END) {
   const [first, last = first] = points.map(([x, y]) => ({ x: x * ROOM.width, y: y * ROOM.height }));
   return act(async () =>
     fireGestureHandler(getByGestureTestId('marks'), [
       { state: State.BEGAN, ...first },
       { state: State.ACTIVE, ...last },
-      { state: State.END, ...last },
+      { state: finalState, ...last },
     ]),
   );
 }
@@ -46,14 +47,18 @@ async function openProject(fill) {
   return { store, ...made };
 }
 
-test('marks are saved as they are drawn, and a full disk loses none of them', async () => {
-  const { store, id } = await openProject(addPhoto);
-  const saved = async () => (await readEvidence(store, id)).annotations;
-  const sql = (text) => store.transaction((tx) => tx.exec(text));
+async function openAnnotator() {
   await press(/^Photo, /);
   await press('Annotate');
   await screen.findByRole('radio', { name: 'Arrow' });
   await layOut();
+}
+
+test('marks are saved as they are drawn, and a full disk loses none of them', async () => {
+  const { store, id } = await openProject(addPhoto);
+  const saved = async () => (await readEvidence(store, id)).annotations;
+  const sql = (text) => store.transaction((tx) => tx.exec(text));
+  await openAnnotator();
 
   await touch(ARROW.points);
   for (const choice of ['Text', 'Blue']) await press(choice, 'radio');
@@ -76,6 +81,75 @@ test('marks are saved as they are drawn, and a full disk loses none of them', as
   expect(
     await store.all("select id from {activity_entries} where action = 'annotated'"),
   ).toHaveLength(1);
+});
+
+test('a cancelled touch adds no mark', async () => {
+  await openProject(addPhoto);
+  await openAnnotator();
+
+  await touch(BOX.points, State.CANCELLED);
+  expect(screen.getByRole('img', { name: 'Picture with no marks' })).toBeOnTheScreen();
+});
+
+test('a mark saved by another device while Annotate is open is kept by the next save', async () => {
+  const { store, id } = await openProject(addPhoto);
+  await openAnnotator();
+
+  // `store` does not notify the app's queries, so saving a tag triggers the reload that a sync would.
+  await saveMarks(store, id, [BOX]);
+  await press('Note and tag');
+  await press('Before', 'radio');
+  await press('Save');
+  await screen.findByRole('img', { name: 'Picture with 1 mark' });
+  await touch(ARROW.points);
+  await waitFor(async () =>
+    expect((await readEvidence(store, id)).annotations).toEqual([BOX, ARROW]),
+  );
+});
+
+test('Annotate hides its drawing tools for a photo that is not downloaded', async () => {
+  await openProject(async (store, projectId) => {
+    await addPhoto(store, projectId);
+    await store.transaction((tx) =>
+      tx.run('update {files} set localPath = null, syncState = null'),
+    );
+  });
+  await press(/^Photo, /);
+  await press('Annotate');
+  await screen.findByRole('button', { name: 'Note and tag', disabled: false });
+  await screen.findByText(/has not arrived yet/);
+  expect(screen.queryByRole('radio', { name: 'Arrow' })).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  test('the hardware Back button ends multi-select and stays on the project', async () => {
+    await openProject(addPhoto);
+    await press('Select');
+    await press(/^Photo, /, 'checkbox');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.queryByRole('checkbox')).toBeNull();
+    expect(screen.getByRole('button', { name: /^Photo, / })).toBeOnTheScreen();
+  });
+}
+
+test('a swipe in the viewer opens the next photo', async () => {
+  await openProject(async (store, projectId) => {
+    await addPhoto(store, projectId);
+    await addPhoto(store, projectId, { note: 'Newest' });
+  });
+  await press(/Newest/);
+  await screen.findByRole('heading', { name: '1 of 2' });
+  await layOut();
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('pager'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: -300 },
+      { state: State.END, translationX: -300 },
+    ]),
+  );
+  expect(await screen.findByRole('heading', { name: '2 of 2' })).toBeOnTheScreen();
 });
 
 test('a worker plays a teammate’s unstamped clip under its stamp, and can only share a frame', async () => {
@@ -112,6 +186,67 @@ test('a worker plays a teammate’s unstamped clip under its stamp, and can only
   expect(screen.queryByRole('button', { name: 'Stamped video' })).toBeNull();
   await press('Stamped frame with marks');
   await waitFor(() => expect(shareAsync.mock.lastCall[1].mimeType).toBe('image/jpeg'));
+});
+
+describe('opening a video that has no stamped copy', () => {
+  let video;
+
+  const getPlayerSource = () => screen.UNSAFE_getByType('VideoView').props.player.source;
+
+  async function openPlayer() {
+    await press(/^Video, /);
+    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await layOut();
+  }
+
+  async function finishEncoding({ isEncoded }) {
+    const { props } = await waitFor(() => screen.UNSAFE_getByType('VideoStampPage'));
+    await act(async () => {
+      await props.writePiece('AAAA');
+      await props.onDone(isEncoded);
+    });
+  }
+
+  async function createStampedCopy() {
+    await press('Details');
+    await screen.findByText('No stamped copy yet');
+    await finishEncoding({ isEncoded: true });
+    await waitFor(() => expect(screen.queryByText('No stamped copy yet')).toBeNull());
+    await press('Close');
+  }
+
+  beforeEach(async () => {
+    video = await openProject(async (store, projectId) => {
+      const clip = await addPhoto(store, projectId, { type: 'video', durationMs: 12_000 });
+      await store.transaction((tx) => tx.run("delete from {files} where variant = 'stamped'"));
+      return clip;
+    });
+    await openPlayer();
+  });
+
+  test('reports in Details that the device cannot encode', async () => {
+    await finishEncoding({ isEncoded: false });
+    await press('Details');
+    expect(await screen.findByText(/This device cannot stamp a video/)).toBeOnTheScreen();
+  });
+
+  test('keeps the original and its stamp overlay when the copy finishes during playback', async () => {
+    const originalSource = getPlayerSource();
+    await createStampedCopy();
+
+    expect(getPlayerSource()).toBe(originalSource);
+    expect(screen.getByText(stampTime(video))).toBeOnTheScreen();
+  });
+
+  test('plays the new copy without the overlay when reopened', async () => {
+    await createStampedCopy();
+    await press('Back');
+    await openPlayer();
+
+    const { stampedId } = await readEvidence(video.store, video.id);
+    expect(getPlayerSource()).toContain(stampedId);
+    expect(screen.queryByText(stampTime(video))).toBeNull();
+  });
 });
 
 test('a report’s aging bucket opens to its invoice, and that to its photo', async () => {

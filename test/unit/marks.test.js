@@ -95,6 +95,26 @@ describe('the editor', () => {
     );
   });
 
+  test('appends a label in progress after marks saved by another device', () => {
+    const { marks } = play(
+      openEditor([ARROW]),
+      tap('text', [200, 210]),
+      act('applyRemoteMarks', { annotations: [ARROW, BOX] }),
+      act('saveLabel', { text: 'Leak' }),
+    );
+    expect(marks).toMatchObject([ARROW, BOX, { text: 'Leak' }]);
+  });
+
+  test('does not undo marks saved by another device', () => {
+    const { marks } = play(
+      openEditor([]),
+      drag('arrow', [40, 30], [160, 120]),
+      act('applyRemoteMarks', { annotations: [ARROW, BOX] }),
+      act('undo'),
+    );
+    expect(marks).toEqual([ARROW, BOX]);
+  });
+
   test('takes a 500th mark but not a 501st', () => {
     const full = play(openEditor(Array(499).fill(ARROW)), drag('box', [300, 30], [380, 90]));
     expect(full.marks).toHaveLength(500);

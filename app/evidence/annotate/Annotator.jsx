@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Button, Icon, Notice, ReadOnlyNotice, Stack, Tap, Text } from '../../../components/ui';
 import { LIMITS } from '#invoicing/limits.js';
+import { Button, Icon, Notice, ReadOnlyNotice, Stack, Tap, Text } from '../../../components/ui';
 import { isFull } from '../../../src/features/evidence/markEditor';
 import { useMayChange } from '../../../src/features/evidence/queries';
 import { t } from '../../../src/i18n';
@@ -12,17 +12,16 @@ import Fitted from '../Fitted';
 import { captionOf } from '../labels';
 import NoteSheet from '../NoteSheet';
 import { ON_BLACK } from '../onBlack';
-import Still from '../Still';
+import Still, { useStillError } from '../Still';
 import Tool from '../Tool';
 import LabelSheet from './LabelSheet';
 import MarkCanvas from './MarkCanvas';
 import { Palette, ToolChoice } from './MarkTools';
 import { useMarkEditor } from './useMarkEditor';
 
-function hintFor(state, tool) {
-  if (state.selected !== null) return t('evidence.annotate.hint.selected');
-  if (isFull(state)) return t('evidence.annotate.full', { max: LIMITS.marks });
-  return t(`evidence.annotate.hint.${tool}`);
+function getHint(state, tool) {
+  if (isFull(state) && tool !== 'select') return t('evidence.annotate.full', { max: LIMITS.marks });
+  return t(`evidence.annotate.hint.${state.selected === null ? tool : 'selected'}`);
 }
 
 export default function Annotator({ evidence, paging, pen, onDone }) {
@@ -32,6 +31,8 @@ export default function Annotator({ evidence, paging, pen, onDone }) {
   const [noting, setNoting] = useState(false);
   const own = useMayChange(evidence);
   const editable = !useReadOnly({ projectId: evidence.projectId }) && own;
+  const imageError = useStillError(evidence);
+  const canDraw = editable && !imageError;
   const caption = captionOf(evidence);
 
   const step = (name, by) =>
@@ -72,6 +73,9 @@ export default function Annotator({ evidence, paging, pen, onDone }) {
     >
       <ReadOnlyNotice projectId={evidence.projectId} style={styles.notice} />
       {!own && <Notice icon="lock" message={t('evidence.onlyOwn')} style={styles.notice} />}
+      {imageError && (
+        <Notice tone="warning" message={messageOf(imageError)} style={styles.notice} />
+      )}
       {editor.error && (
         <Notice
           tone="danger"
@@ -83,25 +87,27 @@ export default function Annotator({ evidence, paging, pen, onDone }) {
       )}
       <Fitted evidence={evidence}>
         {(frame) => (
-          <MarkCanvas editor={editor} frame={frame} disabled={!editable} {...pen}>
+          <MarkCanvas editor={editor} frame={frame} disabled={!canDraw} {...pen}>
             <Still evidence={evidence} />
           </MarkCanvas>
         )}
       </Fitted>
-      {editable && (
+      {canDraw && (
         <Text
           role="status"
           variant="small"
           align="center"
           color={ON_BLACK.secondary}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.hint}
         >
-          {hintFor(state, pen.tool)}
+          {getHint(state, pen.tool)}
         </Text>
       )}
       <Stack row wrap gap="xs" justify="center" style={styles.controls}>
-        {editable && <Palette editor={editor} style={styles.group} {...pen} />}
-        {editable && <ToolChoice editor={editor} style={styles.group} {...pen} />}
+        {canDraw && <Palette editor={editor} style={styles.group} {...pen} />}
+        {canDraw && <ToolChoice editor={editor} style={styles.group} {...pen} />}
         <Stack row gap="xs" style={styles.group}>
           {step('previous', -1)}
           <Tap
@@ -126,6 +132,7 @@ export default function Annotator({ evidence, paging, pen, onDone }) {
 
 const useStyles = themed(({ radius, size, space }) => ({
   notice: { marginHorizontal: space.sm, marginBottom: space.sm },
+  // Limited to one line: a change in height would resize the canvas during a gesture.
   hint: { paddingTop: space.sm, paddingHorizontal: space.sm },
   // Three rows on an upright phone, and one on a phone held sideways or a desktop.
   controls: { padding: space.sm, columnGap: space.lg },

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Circle, Rect } from 'react-native-svg';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
+import { G, Rect } from 'react-native-svg';
 import { pointsIn } from '#invoicing/annotations.js';
 import { shownMarks } from '../../../src/features/evidence/markEditor';
 import { boundsOf } from '../../../src/features/evidence/markGeometry';
@@ -10,28 +10,41 @@ import { useTheme } from '../../../theme';
 import Marks from '../Marks';
 import { ON_BLACK } from '../onBlack';
 
+const HANDLE_RADIUS = 16;
+const LABEL_MARGIN = 5;
+
+/** Returns `Rect` props: one outline around a text mark, or one per endpoint of other marks. */
+function getSelectionOutlines(mark, size) {
+  if (mark.kind === 'text') {
+    const { x, y, width, height } = boundsOf(mark, size);
+    return [
+      {
+        x: x - LABEL_MARGIN,
+        y: y - LABEL_MARGIN,
+        width: width + 2 * LABEL_MARGIN,
+        height: height + 2 * LABEL_MARGIN,
+        rx: LABEL_MARGIN,
+      },
+    ];
+  }
+  return pointsIn(mark, size.width, size.height).map(([x, y]) => ({
+    x: x - HANDLE_RADIUS,
+    y: y - HANDLE_RADIUS,
+    width: 2 * HANDLE_RADIUS,
+    height: 2 * HANDLE_RADIUS,
+    rx: HANDLE_RADIUS,
+  }));
+}
+
+/** The outlines are unfilled so that an arrow's tip stays visible. */
 function Selection({ mark, size }) {
   const { primary } = useTheme().colors;
-  if (mark.kind !== 'text') {
-    return pointsIn(mark, size.width, size.height).map(([cx, cy], end) => (
-      <Circle
-        key={end}
-        {...{ cx, cy }}
-        r={9}
-        fill={primary}
-        stroke={ON_BLACK.text}
-        strokeWidth={3}
-      />
-    ));
-  }
-  const { x, y, width, height } = boundsOf(mark, size);
-  const ring = { x: x - 5, y: y - 5, width: width + 10, height: height + 10, rx: 6, fill: 'none' };
-  return (
-    <>
-      <Rect {...ring} stroke={ON_BLACK.text} strokeWidth={5} />
-      <Rect {...ring} stroke={primary} strokeWidth={3} />
-    </>
-  );
+  return getSelectionOutlines(mark, size).map((outline, index) => (
+    <G key={index} fill="none">
+      <Rect {...outline} stroke={ON_BLACK.text} strokeWidth={5} />
+      <Rect {...outline} stroke={primary} strokeWidth={2.5} />
+    </G>
+  ));
 }
 
 /**
@@ -46,6 +59,9 @@ export default function MarkCanvas({ editor, frame, tool, color, disabled, child
   const gesture = useMemo(() => {
     const spotOf = ({ x, y }) => [x - left, y - top];
     const move = (event) => dispatch({ type: 'move', spot: spotOf(event) });
+    // The state is CANCELLED after a system edge swipe, an incoming call or a second pointer.
+    const finishTouch = (event) =>
+      dispatch({ type: event.state === State.CANCELLED ? 'cancelTouch' : 'up' });
     return Gesture.Pan()
       .withTestId('marks')
       .enabled(!disabled)
@@ -57,7 +73,7 @@ export default function MarkCanvas({ editor, frame, tool, color, disabled, child
       )
       .onStart((event) => move(event))
       .onUpdate((event) => move(event))
-      .onFinalize(() => dispatch({ type: 'up' }));
+      .onFinalize((event) => finishTouch(event));
   }, [dispatch, disabled, tool, color, left, top, width, height]);
 
   return (
@@ -79,4 +95,6 @@ export default function MarkCanvas({ editor, frame, tool, color, disabled, child
   );
 }
 
-const styles = StyleSheet.create({ picture: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  picture: { position: 'absolute', pointerEvents: 'none', backgroundColor: ON_BLACK.control },
+});

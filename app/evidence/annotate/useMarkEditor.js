@@ -4,6 +4,7 @@ import { useEffect, useReducer, useRef } from 'react';
 import { saveMarks } from '../../../src/features/evidence/api';
 import { editMarks, openEditor } from '../../../src/features/evidence/markEditor';
 import { t } from '../../../src/i18n';
+import { sameValue } from '../../../src/shared/db/validate';
 import { ask, messageOf } from '../../../src/shared/feedback/feedback';
 import { useStore } from '../../../src/shared/query/storeContext';
 
@@ -18,9 +19,12 @@ export function useMarkEditor({ id, annotations }) {
   const { marks, past, future } = state;
   const touched = past.length + future.length > 0;
   const logged = useRef(false);
+  // Local saves reach `annotations` asynchronously and in order. Any other value is a remote edit.
+  const pendingSaves = useRef([]);
 
   const { mutate, mutateAsync, error, isPending } = useMutation({
     async mutationFn(toSave) {
+      pendingSaves.current.push(toSave);
       await saveMarks(store, id, toSave, { log: !logged.current });
       logged.current = true;
     },
@@ -31,6 +35,16 @@ export function useMarkEditor({ id, annotations }) {
   useEffect(() => {
     if (touched) mutate(marks);
   }, [touched, marks, mutate]);
+
+  useEffect(() => {
+    const saveIndex = pendingSaves.current.findIndex((saved) => sameValue(saved, annotations));
+    if (saveIndex >= 0) {
+      pendingSaves.current = pendingSaves.current.slice(saveIndex + 1);
+    } else {
+      pendingSaves.current = [];
+      dispatch({ type: 'applyRemoteMarks', annotations });
+    }
+  }, [annotations]);
 
   const askToGiveUp = (failure) =>
     ask({

@@ -1,6 +1,7 @@
 // The editor of one picture's marks, as a reducer. `marks` changes only when an edit is complete.
 import { drawableMarks } from '#invoicing/annotations.js';
 import { LIMITS } from '#invoicing/limits.js';
+import { sameValue } from '../../shared/db/validate';
 import { distance, dragged, handleAt, markAt, pointAt } from './markGeometry';
 
 /** A glove wobbles: a touch that travels less than this many points is a tap. */
@@ -84,13 +85,34 @@ function travel(state, from, to) {
   };
 }
 
+/**
+ * Replaces `state.marks` with `annotations` saved by another device and clears the history, so that
+ * neither the next edit nor Undo overwrites them. A touch or label in progress is kept.
+ */
+function applyRemoteMarks(state, { annotations }) {
+  const next = openEditor(annotations);
+  if (sameValue(next.marks, state.marks)) return state;
+
+  function remapIndex(pendingEdit) {
+    if (!pendingEdit) return null;
+    const index = next.marks.findIndex((mark) => sameValue(mark, state.marks[pendingEdit.index]));
+    if (index >= 0) return { ...pendingEdit, index };
+    return isFull(next) ? null : { ...pendingEdit, index: next.marks.length };
+  }
+
+  const touch = remapIndex(state.touch);
+  return { ...next, touch: touch && { ...touch, hit: null }, label: remapIndex(state.label) };
+}
+
 const ACTIONS = {
+  applyRemoteMarks,
   down,
   move: (state, { spot }) =>
     state.touch
       ? { ...state, touch: { ...state.touch, mark: markUnderFinger(state, spot) } }
       : state,
   up,
+  cancelTouch: (state) => ({ ...state, touch: null }),
   undo: (state) => travel(state, 'past', 'future'),
   redo: (state) => travel(state, 'future', 'past'),
   deselect: (state) => ({ ...state, selected: null }),
