@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../components/navigation/useBackButton';
 import { Notice, ReadOnlyNotice, Stack } from '../../components/ui';
 import { rememberProject } from '../../src/features/capture/api';
 import { useCaptureProject } from '../../src/features/capture/queries';
@@ -40,6 +41,7 @@ export default function CaptureScreen({ navigation, route: { params } }) {
   // After the camera's prompt, since Android shows one at a time.
   const locator = useLocator({ active: Boolean(camera.ready) });
   const { shots, shoot, importFromLibrary, finish } = useShooting({ projectId, camera, locator });
+  useBackButton(camera.recording ? camera.stop : undefined);
 
   useEffect(() => {
     if (projectId) rememberProject(store, projectId).catch(showFailure);
@@ -60,21 +62,23 @@ export default function CaptureScreen({ navigation, route: { params } }) {
 
   return (
     <View style={[styles.screen, sideways && styles.sideways]}>
-      <Viewfinder camera={camera} />
-      <View style={styles.overlay}>
+      <View style={styles.preview}>
+        <Viewfinder camera={camera} />
         <Stack row gap="sm" justify="space-between">
-          <CameraButton
-            icon="home"
-            after="chevron-down"
-            title={project?.name ?? t('capture.project.choose')}
-            label={project ? t('capture.project.current', project) : undefined}
-            disabled={Boolean(camera.recording)}
-            onPress={choose}
-            style={styles.project}
-          />
+          {camera.recording ? (
+            <RecordingTimer startedAt={camera.recording.startedAt} />
+          ) : (
+            <CameraButton
+              icon="home"
+              after="chevron-down"
+              title={project?.name ?? t('capture.project.choose')}
+              label={project ? t('capture.project.current', project) : undefined}
+              onPress={choose}
+              style={styles.project}
+            />
+          )}
           {!camera.problem && <LocationChip locator={locator} />}
         </Stack>
-        {camera.recording && <RecordingTimer startedAt={camera.recording.startedAt} />}
         <ReadOnlyNotice projectId={projectId} />
         <UnstampedNotice />
         {camera.type === 'video' && camera.ready && !camera.sound && (
@@ -86,7 +90,7 @@ export default function CaptureScreen({ navigation, route: { params } }) {
         </View>
         <ShotStrip shots={shots} onOpen={openShot} />
       </View>
-      <View style={[styles.controls, { paddingBottom }]}>
+      <View style={{ paddingBottom }}>
         <CameraControls
           camera={camera}
           sideways={sideways}
@@ -110,8 +114,9 @@ export default function CaptureScreen({ navigation, route: { params } }) {
 const useStyles = themed(({ space }) => ({
   screen: { flex: 1, backgroundColor: ON_BLACK.page },
   sideways: { flexDirection: 'row' },
-  overlay: { flex: 1, gap: space.sm, padding: space.md, pointerEvents: 'box-none' },
+  // iOS crops each photo to the preview's aspect ratio, so the preview excludes the controls and
+  // stays close to the sensor's 3:4.
+  preview: { flex: 1, gap: space.sm, padding: space.md },
   project: { flexShrink: 1 },
   middle: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
-  controls: { backgroundColor: ON_BLACK.plate },
 }));

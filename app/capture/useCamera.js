@@ -13,6 +13,8 @@ export function useCamera({ focused }) {
   const [attempt, setAttempt] = useState(0);
   const [state, setState] = useState({});
   const [recording, setRecording] = useState(null);
+  // Unmounting the camera aborts a capture, so it stays mounted until this promise resolves.
+  const [pendingCapture, setPendingCapture] = useState(null);
   const change = (values) => setSettings((now) => ({ ...now, ...values }));
   const stop = useCallback(() => setRecording((now) => now && { ...now, stopping: true }), []);
 
@@ -32,12 +34,21 @@ export function useCamera({ focused }) {
     return () => listener.remove();
   }, [recording, focused, stop]);
 
+  /** Applies settings that remount the camera, after any pending capture has delivered its file. */
+  async function changeAfterCapture(values) {
+    await pendingCapture;
+    change(values);
+  }
+
   function expose() {
     const exposure = ref.current.expose();
-    if (exposure.type === 'video') {
-      setRecording({ startedAt: Date.now() });
-      Promise.allSettled([exposure.taken]).then(() => setRecording(null));
-    }
+    if (exposure.type === 'video') setRecording({ startedAt: Date.now() });
+    setPendingCapture(
+      Promise.allSettled([exposure.taken]).then(() => {
+        setRecording(null);
+        setPendingCapture(null);
+      }),
+    );
     return exposure;
   }
 
@@ -45,14 +56,14 @@ export function useCamera({ focused }) {
     ...settings,
     ...state,
     ...{ recording, expose, stop },
-    flip: () => change({ ...RESET, facing: settings.facing === 'back' ? 'front' : 'back' }),
-    chooseType: (type) => change({ type, zoom: 0 }),
+    flip: () =>
+      changeAfterCapture({ ...RESET, facing: settings.facing === 'back' ? 'front' : 'back' }),
+    chooseType: (type) => changeAfterCapture({ type, zoom: 0 }),
     toggleTorch: () => change({ torch: !settings.torch }),
     zoomBy: (step) =>
       setSettings((now) => ({ ...now, zoom: Math.min(Math.max(now.zoom + step, 0), 1) })),
     retry: () => setAttempt((count) => count + 1),
-    // Unmounting the camera would throw a recording away.
-    live: focused || Boolean(recording),
+    live: focused || Boolean(pendingCapture),
     viewKey: [settings.type, settings.facing, attempt].join(),
     view: { ...settings, ref, onState: setState },
   };

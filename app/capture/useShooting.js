@@ -1,4 +1,6 @@
 import { useRef, useState } from 'react';
+import { LIMITS } from '#invoicing/limits.js';
+import { hasReachedVideoLimit } from '../../lib/cameraSettings';
 import { haptics } from '../../lib/haptics';
 import { pickImages } from '../../lib/picker';
 import { useDarkroom } from '../../providers/DarkroomProvider';
@@ -8,7 +10,11 @@ import { t } from '../../src/i18n';
 import { planRefusal } from '../../src/shared/access/access';
 import { useReadOnly } from '../../src/shared/access/useReadOnly';
 import { ask, showFailure } from '../../src/shared/feedback/feedback';
+import { fileOf } from '../../src/shared/media/localFiles';
 import { useAccess, useStore } from '../../src/shared/query/storeContext';
+
+const showMessage = (title, message) =>
+  ask({ title, message, action: t('common.ok'), cancel: null });
 
 /** One visit to the camera: the shots so far, and the ways to add to them. */
 export function useShooting({ projectId, camera, locator }) {
@@ -36,13 +42,25 @@ export function useShooting({ projectId, camera, locator }) {
     saves.current.push(save);
   }
 
+  /** Tells the user if the size limit ended this video. Resolves to `evidenceId`. */
+  async function reportVideoLimit(evidenceId) {
+    const original = await fileOf(store, evidenceId, 'original');
+    if (hasReachedVideoLimit(original.bytes)) {
+      const max = LIMITS.videoBytes / 1024 ** 2;
+      showMessage(t('capture.clipLimit.title'), t('capture.clipLimit.message', { max }));
+    }
+    return evidenceId;
+  }
+
   /** The shutter is free again as soon as the camera is; saving goes on behind it. */
   async function shoot() {
     if (readOnly) throw readOnly;
     if (camera.type === 'video' && !access.has('video')) throw planRefusal('video');
     const exposure = camera.expose();
     haptics.tap();
-    track(saveExposure(store, darkroom, { projectId, exposure, locator: locator.forShot() }));
+    const shot = { projectId, exposure, locator: locator.forShot() };
+    const saving = saveExposure(store, darkroom, shot);
+    track(exposure.type === 'video' ? saving.then(reportVideoLimit) : saving);
     if (exposure.type === 'photo') await Promise.allSettled([exposure.taken]);
   }
 
@@ -51,12 +69,7 @@ export function useShooting({ projectId, camera, locator }) {
     const picked = await pickImages({ multiple: true });
     const reasons = await importPhotos(store, darkroom, { projectId, picked, onSaved: track });
     if (!reasons.length) return;
-    ask({
-      title: t('capture.import.leftOut', { count: reasons.length }),
-      message: reasons.join('\n\n'),
-      action: t('common.ok'),
-      cancel: null,
-    });
+    showMessage(t('capture.import.leftOut', { count: reasons.length }), reasons.join('\n\n'));
   }
 
   /** Ends the visit, and resolves to the ids of its shots in the order taken. */

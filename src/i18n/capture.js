@@ -9,6 +9,10 @@ export const capture = {
   zoomOut: 'Zoom out',
   recording: 'REC %{time}',
   silent: 'The microphone is not available, so videos have no sound.',
+  clipLimit: {
+    title: 'Video saved',
+    message: 'A video stops by itself at the limit of %{max} MB. Record another to carry on.',
+  },
   saved: 'saved',
   savedCount: '%{count} saved',
   shot: {
@@ -76,6 +80,7 @@ export const capture = {
       one: '1 shot is kept but not stamped yet',
       other: '%{count} shots are kept but not stamped yet',
     },
+    notTaken: 'The camera did not deliver that shot. Take it again.',
     unreadable: 'The original cannot be read as an image. It is kept as it is.',
     interrupted: 'Stamping was interrupted. Close other apps, then try again.',
     toolsMissing: 'This browser needs a connection once to fetch its picture tools.',
