@@ -6,6 +6,17 @@ const MAX_MAGNIFICATION = 3;
 const FRAME = { position: 'absolute', inset: 0, overflow: 'hidden' };
 const PICTURE = { width: '100%', height: '100%', objectFit: 'cover' };
 
+// While the previous stream is open, getUserMedia either reuses its resolution or rejects.
+let previousStreamClosed = Promise.resolve();
+
+/** Makes the browser confirm closing the page until `promise` settles. */
+async function confirmUnloadUntil(promise) {
+  const preventUnload = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', preventUnload);
+  await Promise.allSettled([promise]);
+  window.removeEventListener('beforeunload', preventUnload);
+}
+
 export default function Camera({ ref, type, facing, torch, zoom, onState }) {
   const video = useRef(null);
   const recording = useRef(null);
@@ -15,7 +26,7 @@ export default function Camera({ ref, type, facing, torch, zoom, onState }) {
   useEffect(() => {
     let mounted = true;
     const element = video.current;
-    const opening = openStream(type, facing);
+    const opening = previousStreamClosed.then(() => openStream(type, facing));
 
     async function show(stream) {
       element.srcObject = stream;
@@ -41,7 +52,9 @@ export default function Camera({ ref, type, facing, torch, zoom, onState }) {
     return () => {
       mounted = false;
       onState({});
-      Promise.allSettled([opening]).then(([{ value }]) => value && closeStream(value));
+      previousStreamClosed = Promise.allSettled([opening]).then(
+        ([{ value }]) => value && closeStream(value),
+      );
     };
   }, [type, facing, onState]);
 
@@ -57,6 +70,7 @@ export default function Camera({ ref, type, facing, torch, zoom, onState }) {
         return { type, mime: 'image/jpeg', taken: photograph(video.current, magnification) };
       }
       recording.current = record(video.current.srcObject);
+      confirmUnloadUntil(recording.current.taken);
       return { type, ...recording.current };
     },
     stop: () => recording.current.stop(),

@@ -1,9 +1,17 @@
 // The browser's camera. expo-camera's web side gives 640×480 and records no video.
 import { PHOTO_QUALITY, VIDEO_BITS_PER_SECOND, VIDEO_STOP_BYTES } from './cameraSettings';
 
-// Ideals: the browser gives the nearest size that the camera has.
-const SIZES = { photo: { width: 4032, height: 3024 }, video: { width: 1280, height: 720 } };
-const CLIP_FORMATS = ['video/mp4;codecs=avc1,mp4a.40.2', 'video/mp4', 'video/webm'];
+// getUserMedia selects the camera's nearest resolution and scales it down to any `max`.
+const SIZES = {
+  photo: { width: 4032, height: 3024 },
+  video: { width: { ideal: 1280, max: 1280 }, height: { ideal: 720, max: 1280 } },
+};
+const CLIP_FORMATS = [
+  'video/mp4;codecs=avc1,mp4a.40.2',
+  'video/mp4;codecs=avc1,opus',
+  'video/mp4',
+  'video/webm',
+];
 const PROBLEMS = { NotAllowedError: 'denied', NotFoundError: 'missing' };
 
 /** Why the camera did not open. Without HTTPS a browser offers none. */
