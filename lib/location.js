@@ -10,6 +10,16 @@ import {
  * is called, or `onRefused()` if location is denied or off. It prompts only with `ask`.
  */
 export function watchFixes({ ask = false, onFix, onRefused }) {
+  function handlePosition({
+    coords: { latitude, longitude, accuracy },
+    timestamp,
+    mocked = false,
+  }) {
+    // Core Location marks invalid coordinates with a negative accuracy.
+    if (accuracy < 0) return;
+    onFix({ lat: latitude, lng: longitude, accuracyM: accuracy, takenAt: timestamp, mocked });
+  }
+
   async function start() {
     const permit = ask ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync;
     if (!(await permit()).granted) return null;
@@ -20,8 +30,9 @@ export function watchFixes({ ask = false, onFix, onRefused }) {
         distanceInterval: 0,
         mayShowUserSettingsDialog: ask,
       },
-      ({ coords: { latitude, longitude, accuracy }, timestamp, mocked = false }) =>
-        onFix({ lat: latitude, lng: longitude, accuracyM: accuracy, takenAt: timestamp, mocked }),
+      handlePosition,
+      // iOS ends the subscription with an error when location services are disabled.
+      () => onRefused(),
     );
   }
 
