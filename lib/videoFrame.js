@@ -3,13 +3,12 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { PHOTO_QUALITY, frameTimeOf } from './cameraSettings';
 
-const load = (player, uri) =>
+const waitUntilReady = (player) =>
   new Promise((resolve, reject) => {
     player.addListener('statusChange', ({ status, error }) => {
       if (status === 'readyToPlay') resolve();
       if (status === 'error') reject(new Error(error?.message));
     });
-    player.replaceAsync(uri).catch(reject);
   });
 
 /** An early frame of a clip, upright: `{ bytes, width, height, durationMs }`, the bytes a JPEG. */
@@ -20,8 +19,9 @@ export async function readFrame(uri) {
     return object;
   };
   try {
-    const player = hold(createVideoPlayer(null));
-    await load(player, uri);
+    // iOS applies the initial source asynchronously, so a null one could undo a `replaceAsync`.
+    const player = hold(createVideoPlayer(uri));
+    await waitUntilReady(player);
     const [frame] = await player.generateThumbnailsAsync([frameTimeOf(player.duration)]);
     const image = hold(await hold(ImageManipulator.manipulate(hold(frame))).renderAsync());
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });

@@ -5,6 +5,7 @@ jest.mock('expo-video', () => {
 
   function playerOf(source) {
     const events = new EventEmitter();
+    queueMicrotask(() => events.emit('statusChange', { status: 'readyToPlay' }));
     const setPlaying = (isPlaying) => events.emit('playingChange', { isPlaying });
     return {
       source,
@@ -19,6 +20,8 @@ jest.mock('expo-video', () => {
         this.currentTime = Math.min(Math.max(this.currentTime + seconds, 0), this.duration);
         events.emit('timeUpdate', { currentTime: this.currentTime });
       },
+      generateThumbnailsAsync: async () => [{ release: jest.fn() }],
+      release: jest.fn(),
       addListener(name, listener) {
         events.on(name, listener);
         return { remove: () => events.off(name, listener) };
@@ -28,6 +31,7 @@ jest.mock('expo-video', () => {
 
   return {
     VideoView: 'VideoView',
+    createVideoPlayer: playerOf,
     useVideoPlayer: (source) => useMemo(() => playerOf(source), [source]),
   };
 });
