@@ -1,4 +1,4 @@
-import { likelyDuplicate } from '#invoicing/ledger/duplicates.js';
+import { findLikelyDuplicate } from '#invoicing/ledger/duplicates.js';
 import { sumOf } from '#invoicing/ledger/order.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
@@ -62,7 +62,7 @@ export function planPayment(reader, account, { parts, ...values }) {
   return {
     parts: all,
     credit: Math.max(0, left - account.excess),
-    duplicate: likelyDuplicate({ ...values, day: paidOn, parts: all }, account.entries),
+    duplicate: findLikelyDuplicate({ ...values, day: paidOn, parts: all }, account),
   };
 }
 
@@ -95,6 +95,19 @@ export const recordPayment = (store, { clientId, documentId, ...values }) =>
     return appendPayment(tx, account, { ...values, parts }, 'payment');
   });
 
+/**
+ * Returns `parts` with each converted invoice's id replaced by its estimate's id, if `originalEntry`
+ * was a deposit on that estimate. The corrected deposit then keeps its revenue date.
+ */
+function restoreEstimateIds(parts, originalEntry, { settlements }) {
+  return parts.map((part) => {
+    const estimateId = settlements.get(part.documentId)?.document.sourceEstimateId;
+    const wasDeposit =
+      estimateId && originalEntry.parts.some(({ documentId }) => documentId === estimateId);
+    return wasDeposit ? { ...part, documentId: estimateId } : part;
+  });
+}
+
 /** Reverses a mistaken payment and enters it again with `changes`. `why` is kept as the reason. */
 export const correctPayment = (store, id, { why, ...changes }) =>
   store.write(async (tx) => {
@@ -110,6 +123,7 @@ export const correctPayment = (store, id, { why, ...changes }) =>
     }
     const targetId = await appendReversal(tx, account, entry, { reason: 'mistake', note: why });
     const before = without(account, entry);
-    const parts = values.parts ?? spread(values.amount, paidBy(before, entry));
+    const allocation = values.parts ?? spread(values.amount, paidBy(before, entry));
+    const parts = restoreEstimateIds(allocation, entry, account);
     return appendPayment(tx, before, { ...values, parts, targetId }, 'corrected');
   });

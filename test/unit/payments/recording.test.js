@@ -2,6 +2,7 @@ import { LIMITS } from '#invoicing/limits.js';
 import { convertEstimate, recordSending } from '../../../src/features/documents/api';
 import {
   applyCredit,
+  correctPayment,
   listLedger,
   planPayment,
   readMoneySummary,
@@ -240,6 +241,40 @@ describe('a deposit on an estimate', () => {
       revenue: 9091,
       tax: 909,
       due: 12000,
+    });
+  });
+
+  test('stays a deposit until the conversion date when it is corrected afterwards', async () => {
+    await signOff(books.store, estimate);
+    books.goTo('2027-04-05');
+    await convertEstimate(books.store, estimate.id);
+    const [deposit] = (await books.account()).entries;
+    await correctPayment(books.store, deposit.id, { reference: '78', why: 'Wrong check number' });
+
+    const marchSums = await books.sums('2027-03-01', '2027-03-31');
+    const aprilSums = await books.sums('2027-04-01', '2027-04-30');
+    expect(marchSums).toMatchObject({ deposits: 10000, revenue: 0, tax: 0 });
+    expect(aprilSums).toMatchObject({ deposits: -10000, revenue: 9091, tax: 909 });
+  });
+
+  describe('entered again on the converted invoice', () => {
+    let repeatedPayment;
+    beforeEach(async () => {
+      await signOff(books.store, estimate);
+      const invoice = await convertEstimate(books.store, estimate.id);
+      const parts = [{ documentId: invoice.id, amount: 10000 }];
+      repeatedPayment = { amount: 10000, method: 'check', parts };
+    });
+
+    test('is reported as a likely duplicate before saving', async () => {
+      const { duplicate } = planPayment(books.store, await books.account(), repeatedPayment);
+      expect(duplicate).toMatchObject({ reference: '77' });
+    });
+
+    test('is flagged as a duplicate after saving', async () => {
+      await books.pay(null, repeatedPayment.amount, repeatedPayment);
+      const { entries } = await books.account();
+      expect(entries.map((entry) => entry.flag)).toEqual([null, 'duplicate']);
     });
   });
 

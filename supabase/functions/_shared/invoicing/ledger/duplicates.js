@@ -6,19 +6,23 @@ const checkNumberOf = (reference) =>
     .replace(/[\s#.:-]/g, '')
     .replace(/^(check|cheque|chk|ck)?(number|no)?0*(?=\d)/, '');
 
-/** Two payments of one client that share any of these keys are probably the same money. */
-export function duplicateKeys({ method, reference, day, amount, parts }) {
-  const keys = parts.flatMap((part) =>
-    [part.amount, amount].map((cents) => `${part.documentId} ${cents} ${method} ${day}`),
-  );
+/**
+ * Two payments of one client that share any of these keys are likely duplicates. A part on a
+ * converted estimate is keyed by the invoice's id, looked up in `settlements`.
+ */
+export function getDuplicateKeys({ method, reference, day, amount, parts }, settlements) {
+  const keys = parts.flatMap((part) => {
+    const documentId = settlements.get(part.documentId)?.invoiceId ?? part.documentId;
+    return [part.amount, amount].map((cents) => `${documentId} ${cents} ${method} ${day}`);
+  });
   return method === 'check' && reference ? [`check ${checkNumberOf(reference)}`, ...keys] : keys;
 }
 
 export const isStandingPayment = (entry) => entry.kind === 'payment' && entry.state === 'standing';
 
-/** The standing payment among `entries` that `payment` probably repeats; null if there is none. */
-export function likelyDuplicate(payment, entries) {
-  const keys = new Set(duplicateKeys(payment));
-  const repeats = (entry) => duplicateKeys(entry).some((key) => keys.has(key));
-  return entries.find((entry) => isStandingPayment(entry) && repeats(entry)) ?? null;
+/** Returns the account's unreversed payment that shares a duplicate key with `payment`, or null. */
+export function findLikelyDuplicate(payment, { entries, settlements }) {
+  const keys = new Set(getDuplicateKeys(payment, settlements));
+  const sharesKey = (entry) => getDuplicateKeys(entry, settlements).some((key) => keys.has(key));
+  return entries.find((entry) => isStandingPayment(entry) && sharesKey(entry)) ?? null;
 }

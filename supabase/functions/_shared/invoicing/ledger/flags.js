@@ -1,4 +1,4 @@
-import { duplicateKeys, isStandingPayment } from './duplicates.js';
+import { getDuplicateKeys, isStandingPayment } from './duplicates.js';
 
 /**
  * Sets `flag` on each entry that a person should look at, unless one already has:
@@ -24,7 +24,7 @@ export function flagEntries({ entries, rows, settlements, unfunded, excess }) {
 
   const seen = new Set();
   for (const payment of payments) {
-    const keys = duplicateKeys(payment);
+    const keys = getDuplicateKeys(payment, settlements);
     if (keys.some((key) => seen.has(key))) payment.flag = 'duplicate';
     for (const key of keys) seen.add(key);
   }
