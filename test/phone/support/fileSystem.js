@@ -74,6 +74,9 @@ export class File extends Entry {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return phone.freeBytes;
+  },
   get document() {
     return new Directory(phone.folder, 'documents');
   },

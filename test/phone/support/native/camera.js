@@ -1,15 +1,16 @@
-// The camera leaves `lens.photo` or `lens.clip` in the cache, as the real one does.
+// Like expo-camera, the mock writes each capture to the cache directory and aborts a pending one on
+// unmount. Tests set `cameraOutput`: `photo`, `videoBytes`, and `photoReady`, a promise that delays
+// the photo.
 jest.mock('expo-camera', () => {
   const { randomUUID } = jest.requireActual('node:crypto');
-  const { writeFileSync } = jest.requireActual('node:fs');
   const { Component, createElement } = jest.requireActual('react');
-  const { phone } = jest.requireActual('../phone');
-  const lens = { photo: null, clip: Buffer.from('a clip') };
+  const { File, Paths } = jest.requireActual('../fileSystem');
+  const cameraOutput = { photo: null, videoBytes: null, photoReady: null };
 
-  function cached(bytes) {
-    const path = `${phone.folder}/cache/${randomUUID()}`;
-    writeFileSync(path, bytes);
-    return `file://${path}`;
+  function writeToCache(bytes) {
+    const file = new File(Paths.cache, randomUUID());
+    file.write(bytes);
+    return file.uri;
   }
 
   class CameraView extends Component {
@@ -17,17 +18,25 @@ jest.mock('expo-camera', () => {
       this.props.onCameraReady();
     }
     componentWillUnmount() {
+      this.unmounted = true;
       this.recording?.reject(new Error('Camera unmounted during taking photo process'));
     }
     async takePictureAsync() {
-      const { bytes, width, height } = lens.photo;
-      return { uri: cached(bytes), width, height, format: 'jpg' };
+      await cameraOutput.photoReady;
+      if (this.unmounted) throw new Error('Camera unmounted during taking photo process');
+      const { bytes, width, height } = cameraOutput.photo;
+      const uri = Paths.availableDiskSpace >= bytes.length ? writeToCache(bytes) : undefined;
+      return { uri, width, height, format: 'jpg' };
     }
-    recordAsync() {
-      return new Promise((resolve, reject) => (this.recording = { resolve, reject }));
+    async recordAsync({ maxFileSize }) {
+      const { videoBytes } = cameraOutput;
+      if (videoBytes.length < maxFileSize) {
+        await new Promise((resolve, reject) => (this.recording = { resolve, reject }));
+      }
+      return { uri: writeToCache(videoBytes.subarray(0, maxFileSize)) };
     }
     stopRecording() {
-      this.recording.resolve({ uri: cached(lens.clip) });
+      this.recording.resolve();
     }
     render() {
       return createElement('CameraView', { ...this.props, testID: 'camera' });
@@ -36,7 +45,7 @@ jest.mock('expo-camera', () => {
 
   const granted = () => jest.fn(async () => ({ granted: true }));
   return {
-    lens,
+    cameraOutput,
     CameraView,
     Camera: {
       requestCameraPermissionsAsync: granted(),
