@@ -1,4 +1,4 @@
-import { moveEvidence, tagEvidence } from '../../src/features/evidence/api';
+import { describeEvidence, moveEvidence, tagEvidence } from '../../src/features/evidence/api';
 import { recordPayment } from '../../src/features/payments/api';
 import { saveProject } from '../../src/features/projects/api';
 import {
@@ -87,6 +87,23 @@ test('an unassigned worker loses the project but not an unsent photo, which can 
   await uploadPending(store);
   expect((await owner.store.get('evidence', unsent.id)).projectId).toBe(oak);
   expect(await unsentCount(store)).toBe(0);
+});
+
+test('discarding a refused edit in an unassigned project deletes the photo’s files', async () => {
+  const { worker, elm, assign } = await crew();
+  const { store } = worker;
+  const photo = await addTinyPhoto(store, elm);
+  await syncOnce(store);
+  await uploadPending(store);
+  await describeEvidence(store, photo.id, { note: 'North slope' });
+  await assign(elm, false);
+  await syncOnce(store);
+
+  const [{ groupId }] = await listRefused(store);
+  await discardSave(store, groupId);
+
+  expect(await columnOf(store, 'files', 'id')).toEqual([]);
+  expect(await storedFiles(worker)).toEqual([]);
 });
 
 test('evidence moved out of a worker’s projects leaves their device, unless only they have the original', async () => {

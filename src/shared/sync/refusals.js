@@ -37,6 +37,13 @@ export const entriesBoundTo = (reader, groupId) =>
     [groupId],
   );
 
+/** Deletes a row and those of its files that the server has. Resolves to the files' local paths. */
+async function deleteRowWithSyncedFiles(tx, entity, entityId) {
+  await tx.run(`delete from {${entity}} where id = ?`, [entityId]);
+  const condition = "ownerTable = ? and ownerId = ? and coalesce(syncState, 'synced') = 'synced'";
+  return deleteFileRows(tx, condition, [entity, entityId]);
+}
+
 /** Takes entries back, newest first. Resolves to the paths of the files that no row needs now. */
 async function undo(tx, entries) {
   const paths = [];
@@ -45,7 +52,7 @@ async function undo(tx, entries) {
     await tx.run('delete from {activity_entries} where id = ?', [id]);
     if (previous) await putRows(tx, entity, [JSON.parse(previous)]);
     else if (entity === 'files') paths.push(...(await deleteFileRows(tx, 'id = ?', [entityId])));
-    else await tx.run(`delete from {${entity}} where id = ?`, [entityId]);
+    else paths.push(...(await deleteRowWithSyncedFiles(tx, entity, entityId)));
   }
   return paths;
 }
