@@ -10,10 +10,10 @@ import { withDeadline } from '../../src/shared/server/withDeadline';
 import { themed, useWide } from '../../theme';
 
 // Long enough to confirm a purchase in the store's own sheet. A later answer still takes effect.
-const STORE_PATIENCE_MS = 60_000;
+const STORE_TIMEOUT_MS = 60_000;
 
 const nameOf = (plan) => t(`plans.name.${plan}`);
-const fromStore = (call) => withDeadline(call, STORE_PATIENCE_MS, new Refusal(t('plans.noAnswer')));
+const fromStore = (call) => withDeadline(call, STORE_TIMEOUT_MS, new Refusal(t('plans.noAnswer')));
 
 function Usage() {
   const { limits, plan } = useAccess();

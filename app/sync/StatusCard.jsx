@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button, Card, Icon, Meter, Stack, Text } from '../../components/ui';
-import { useLastSync } from '../../src/features/sync/queries';
 import { t } from '../../src/i18n';
 import { messageOf, offerUpgrade } from '../../src/shared/feedback/feedback';
 import { useFormat } from '../../src/shared/format/useFormat';
@@ -35,7 +34,7 @@ export default function StatusCard() {
   const store = useStore();
   const format = useFormat();
   const sync = useSyncState();
-  const lastSync = useLastSync();
+  const { lastSync } = sync;
   const { text, tint } = useTheme().tones[sync.tone];
   const hint = hintOf(store, sync);
 

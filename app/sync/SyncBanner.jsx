@@ -5,48 +5,47 @@ import { t } from '../../src/i18n';
 import { themed } from '../../theme';
 import { useSyncState } from './useSyncState';
 
-// A save that goes up within this time shifts no screen.
-const PATIENCE_MS = 8000;
-const SAID_BY_COUNTS = ['off', 'refused', 'waiting', 'synced'];
+// The banner shifts the layout, so it stays hidden if a push or first pull ends within its delay.
+const PENDING_DELAY_MS = 8000;
+const CONNECTING_DELAY_MS = 3000;
+const TITLED_STATES = ['offline', 'signedOut', 'unreachable', 'failed', 'loading'];
 
-/** Whether `condition` has held for a while without a break. */
-function useLasting(condition) {
-  const [lasted, setLasted] = useState(false);
+/** Whether `condition` has been true continuously for `delayMs`. */
+function useDelayedFlag(condition, delayMs) {
+  const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
     if (!condition) return undefined;
-    const timer = setTimeout(() => setLasted(true), PATIENCE_MS);
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
     return () => {
       clearTimeout(timer);
-      setLasted(false);
+      setHasElapsed(false);
     };
-  }, [condition]);
-  return lasted;
+  }, [condition, delayMs]);
+  return condition && hasElapsed;
 }
 
-/** Hidden while all is well; otherwise says what is amiss, and opens the screen that deals with it. */
+/** Shows the sync state and its non-zero counts, and renders nothing when there are none to report. */
 export default function SyncBanner() {
   const styles = useStyles();
   const { state, title, tone, icon, counts } = useSyncState();
-  const slow = useLasting(counts.waiting + counts.uploading > 0);
+  const isPushSlow = useDelayedFlag(counts.waiting + counts.uploading > 0, PENDING_DELAY_MS);
+  const isFirstPullSlow = useDelayedFlag(state === 'connecting', CONNECTING_DELAY_MS);
 
-  const headed = !SAID_BY_COUNTS.includes(state);
-  const shown = [
-    'refused',
-    'failed',
-    'notices',
-    ...(headed || slow ? ['waiting', 'uploading'] : []),
-  ];
-  const parts = shown
+  const showsTitle = TITLED_STATES.includes(state) || isFirstPullSlow;
+  const countNames = ['refused', 'failed', 'notices'];
+  if (showsTitle || isPushSlow) countNames.push('waiting', 'uploading');
+  const messageParts = countNames
     .filter((name) => counts[name])
     .map((name) => t(`sync.count.${name}`, { count: counts[name] }));
-  if (!headed && !parts.length) return null;
+  if (showsTitle) messageParts.unshift(title);
+  if (!messageParts.length) return null;
 
-  const calm = state === 'synced' || state === 'off';
+  const isIdle = state === 'synced' || state === 'off';
   return (
     <Notice
-      message={[...(headed ? [title] : []), ...parts].join(' · ')}
-      tone={calm ? 'warning' : tone}
-      icon={calm ? undefined : icon}
+      message={messageParts.join(' · ')}
+      tone={isIdle ? 'warning' : tone}
+      icon={isIdle ? undefined : icon}
       onPress={() => navigationRef.navigate(state === 'signedOut' ? 'SignInAgain' : 'Sync')}
       style={styles.banner}
     />

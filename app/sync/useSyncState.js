@@ -1,5 +1,5 @@
 import { useSync } from '../../providers/SyncProvider';
-import { useProblemCounts, useWaiting } from '../../src/features/sync/queries';
+import { useLastSync, useProblemCounts, useWaiting } from '../../src/features/sync/queries';
 import { t } from '../../src/i18n';
 import { useAccess } from '../../src/shared/query/storeContext';
 import { useUploadCounts } from '../uploads/queries';
@@ -10,6 +10,7 @@ const LOOKS = {
   signedOut: ['danger', 'log-in'],
   unreachable: ['warning', 'cloud-off'],
   failed: ['danger', 'alert-circle'],
+  connecting: ['info', 'download-cloud'],
   loading: ['info', 'download-cloud'],
   refused: ['danger', 'alert-circle'],
   waiting: ['warning', 'upload-cloud'],
@@ -18,11 +19,12 @@ const LOOKS = {
 
 const FAILURES = { signedOut: 'signedOut', offline: 'unreachable', timeout: 'unreachable' };
 
-function stateOf(syncs, { online, failure, progress }, counts) {
+function getSyncState({ syncs, lastSync, online, failure, progress, counts }) {
   if (!syncs) return 'off';
   if (!online) return 'offline';
   if (progress !== null) return 'loading';
   if (failure) return FAILURES[failure.code] ?? 'failed';
+  if (lastSync === null) return 'connecting';
   if (counts.refused || counts.failed) return 'refused';
   return counts.waiting || counts.uploading ? 'waiting' : 'synced';
 }
@@ -31,6 +33,7 @@ function stateOf(syncs, { online, failure, progress }, counts) {
 export function useSyncState() {
   const { syncs } = useAccess();
   const sync = useSync();
+  const lastSync = useLastSync();
   const uploads = useUploadCounts({ enabled: syncs });
   const counts = {
     ...useProblemCounts(),
@@ -38,8 +41,8 @@ export function useSyncState() {
     waiting: useWaiting().reduce((sum, { count }) => sum + count, 0),
     uploading: uploads.waiting,
   };
-  const state = stateOf(syncs, sync, counts);
+  const state = getSyncState({ ...sync, syncs, lastSync, counts });
   const [tone, icon] = LOOKS[state];
   const title = t(`sync.state.${state}`, { percent: Math.round(sync.progress * 100) });
-  return { ...sync, state, title, tone, icon, counts };
+  return { ...sync, state, title, tone, icon, counts, lastSync };
 }

@@ -9,6 +9,7 @@ export const sync = {
   more: 'Show %{more} more',
   state: {
     synced: 'Up to date',
+    connecting: 'Loading your workspace',
     loading: 'Loading your workspace, %{percent}%',
     waiting: 'Waiting to sync',
     offline: 'Offline',
