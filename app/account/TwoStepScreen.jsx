@@ -34,7 +34,7 @@ function CodeForm({ heading, onCode, ...button }) {
   return (
     <Form form={form} onSubmit={submit.run}>
       <Section title={heading}>
-        <TextField name="code" kind="code" label={t('auth.code')} />
+        <TextField large name="code" kind="code" label={t('auth.code')} />
       </Section>
       <Button main onPress={submit.run} busy={submit.busy} {...button} />
     </Form>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useBackButton } from '../../components/navigation/useBackButton';
-import { Button, Card, CentredScreen, Loaded } from '../../components/ui';
+import { Button, CentredScreen, Loaded } from '../../components/ui';
 import { useSession } from '../../providers/SessionProvider';
 import { t } from '../../src/i18n';
 import DeleteAccountRow from '../team/DeleteAccountRow';
@@ -35,9 +35,7 @@ export default function FirstWorkspace() {
         onPress={() => setJoining(!joining)}
       />
       {leave}
-      <Card>
-        <DeleteAccountRow />
-      </Card>
+      <DeleteAccountRow asLink />
     </>
   );
   if (!joining) return <CreateWorkspaceScreen>{links}</CreateWorkspaceScreen>;

@@ -60,7 +60,7 @@ export default function SignInFlow({ onDone }) {
   };
   const codeEntry = {
     schema: schemas.code,
-    fields: [{ name: 'code', autoFocus: true }],
+    fields: [{ name: 'code', autoFocus: true, large: true }],
     action: t('auth.continue'),
   };
 

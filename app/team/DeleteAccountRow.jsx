@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { Card, FormSheet, Notice, Row, Text, TextField } from '../../components/ui';
+import { Button, Card, FormSheet, Notice, Row, Text, TextField } from '../../components/ui';
 import { useSession } from '../../providers/SessionProvider';
 import {
   deleteAccount,
@@ -74,18 +74,22 @@ function DeleteAccountSheet({ departures, unsent, onClose }) {
   );
 }
 
-/** A card row that needs only the session, so it also serves someone who has no workspace. */
-export default function DeleteAccountRow() {
+/**
+ * A card row or, with `asLink`, a text button. It depends only on the session, so it also works for
+ * a user who has no workspace.
+ */
+export default function DeleteAccountRow({ asLink }) {
   const { device, user } = useSession();
   const [plan, setPlan] = useState(null);
+  const title = t('team.deletion.title');
+  const openSheet = () => planDeletion(device, user.id).then(setPlan);
   return (
     <>
-      <ServerRow
-        icon="trash-2"
-        color="danger"
-        title={t('team.deletion.title')}
-        onPress={() => planDeletion(device, user.id).then(setPlan)}
-      />
+      {asLink ? (
+        <Button variant="link" title={title} onPress={openSheet} />
+      ) : (
+        <ServerRow icon="trash-2" color="danger" title={title} onPress={openSheet} />
+      )}
       {plan && <DeleteAccountSheet {...plan} onClose={() => setPlan(null)} />}
     </>
   );
