@@ -71,6 +71,6 @@ export default function ListCard({
 }
 
 const useStyles = themed(({ radius }) => ({
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   line: { borderRadius: radius.control },
 }));
