@@ -26,11 +26,12 @@ function FirstFrame({ fileId }) {
   return <ClipSurface player={useClip(fileId).player} />;
 }
 
-/** Returns the load error when `Still` has no file to display (e.g. not downloaded), else null. */
-export function useStillError({ originalId, thumbId, printId }) {
+/** Returns `{ isLoading, error }` for `Still`. `error` is set only if it has no file to display. */
+export function useStillStatus({ originalId, thumbId, printId }) {
   const thumbnail = useFileUri(thumbId);
-  const { error = null } = useFileUri(printId ?? originalId);
-  return thumbnail.uri ? null : error;
+  const image = useFileUri(printId ?? originalId);
+  if (thumbnail.uri || image.uri) return { isLoading: false, error: null };
+  return { isLoading: !image.error, error: image.error ?? null };
 }
 
 /**

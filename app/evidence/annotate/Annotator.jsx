@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { LIMITS } from '#invoicing/limits.js';
-import { Button, Icon, Notice, ReadOnlyNotice, Stack, Tap, Text } from '../../../components/ui';
+import {
+  Button,
+  Icon,
+  Notice,
+  ReadOnlyNotice,
+  Spinner,
+  Stack,
+  Tap,
+  Text,
+} from '../../../components/ui';
 import { isFull } from '../../../src/features/evidence/markEditor';
 import { useMayChange } from '../../../src/features/evidence/queries';
 import { t } from '../../../src/i18n';
@@ -12,7 +21,7 @@ import Fitted from '../Fitted';
 import { captionOf } from '../labels';
 import NoteSheet from '../NoteSheet';
 import { ON_BLACK } from '../onBlack';
-import Still, { useStillError } from '../Still';
+import Still, { useStillStatus } from '../Still';
 import Tool from '../Tool';
 import LabelSheet from './LabelSheet';
 import MarkCanvas from './MarkCanvas';
@@ -31,7 +40,7 @@ export default function Annotator({ evidence, paging, pen, onDone }) {
   const [noting, setNoting] = useState(false);
   const own = useMayChange(evidence);
   const editable = !useReadOnly({ projectId: evidence.projectId }) && own;
-  const imageError = useStillError(evidence);
+  const { isLoading, error: imageError } = useStillStatus(evidence);
   const canDraw = editable && !imageError;
   const caption = captionOf(evidence);
 
@@ -89,6 +98,7 @@ export default function Annotator({ evidence, paging, pen, onDone }) {
         {(frame) => (
           <MarkCanvas editor={editor} frame={frame} disabled={!canDraw} {...pen}>
             <Still evidence={evidence} />
+            {isLoading && <Spinner />}
           </MarkCanvas>
         )}
       </Fitted>

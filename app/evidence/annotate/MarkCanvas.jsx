@@ -96,5 +96,10 @@ export default function MarkCanvas({ editor, frame, tool, color, disabled, child
 }
 
 const styles = StyleSheet.create({
-  picture: { position: 'absolute', pointerEvents: 'none', backgroundColor: ON_BLACK.control },
+  picture: {
+    position: 'absolute',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backgroundColor: ON_BLACK.control,
+  },
 });

@@ -9,6 +9,15 @@ import { spokenName } from '../labels';
 import Marks from '../Marks';
 import { ON_BLACK } from '../onBlack';
 
+const MAX_STAMP_FONT_SIZE = 14;
+// The frame width, in multiples of the font size, that fits the stamp's time on one line.
+const STAMP_WIDTH_EM = 23;
+
+function getStampTextStyle(frameWidth) {
+  const fontSize = Math.min(MAX_STAMP_FONT_SIZE, frameWidth / STAMP_WIDTH_EM);
+  return { fontSize, lineHeight: fontSize * 1.35 };
+}
+
 /** `children` at the picture's shape under its marks. `drawStamp` is for one with none burned in. */
 export default function Picture({ evidence, marks, drawStamp, loading, children }) {
   const styles = useStyles();
@@ -31,6 +40,7 @@ export default function Picture({ evidence, marks, drawStamp, loading, children 
                   weight="semibold"
                   color={ON_BLACK.text}
                   allowFontScaling={false}
+                  style={getStampTextStyle(frame.width)}
                 >
                   {line}
                 </Text>
