@@ -1,6 +1,7 @@
 import { Card, Stack, Text } from '../../components/ui';
 import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
+import { useWide } from '../../theme';
 
 function figuresOf({ received, revenue, tax, profitAndLoss }) {
   if (!profitAndLoss) return { received, tax };
@@ -12,9 +13,11 @@ const COLORS = { profit: 'success', loss: 'danger' };
 
 export default function Figures({ report }) {
   const format = useFormat();
+  const isWide = useWide();
   const figures = Object.entries(figuresOf(report));
   const longest = Math.max(...figures.map(([, cents]) => format.money(cents).length));
-  const tile = { flexGrow: 1, flexBasis: longest > 11 ? '100%' : '40%', paddingRight: 0 };
+  const isSingleColumn = !isWide && longest > 11;
+  const tile = { flexGrow: 1, flexBasis: isSingleColumn ? '100%' : '40%', paddingRight: 0 };
   return (
     <Stack row wrap gap="sm" align="stretch">
       {figures.map(([name, cents]) => (

@@ -37,10 +37,11 @@ export async function reportPaper(store, period) {
   const fills = [paletteOf(look).primary.ink, SECOND_FILL];
   const days = `${format.day(report.from)} – ${format.day(report.to)}`;
 
-  const cells = ({ label, detail, amount, strong }) =>
-    [detail ? `${label} (${detail})` : label, format.money(amount)].map((text) =>
-      strong ? markup`<b>${text}</b>` : text,
-    );
+  function renderCells({ label, detail, amount, strong, nested }) {
+    const name = detail ? `${label} (${detail})` : label;
+    const cells = [nested ? markup`&emsp;${name}` : name, format.money(amount)];
+    return strong ? cells.map((cell) => markup`<b>${cell}</b>`) : cells;
+  }
   const part = ({ title, note, chart, rows }, when) => markup`
     <section style="break-inside:avoid">
       ${table({
@@ -49,7 +50,7 @@ export async function reportPaper(store, period) {
           { title: when, wide: true },
           { title: t('reports.amount'), figures: true },
         ],
-        rows: rows.map(cells),
+        rows: rows.map(renderCells),
       })}
       <small style="margin-top:.6em">${note}</small>
       ${hasBars(chart) && chartSvg(chart, fills)}

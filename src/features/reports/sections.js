@@ -1,5 +1,5 @@
 // Each report in words, for the screen and the PDF alike: `{ title, note, chart, rows }`. A row is
-// `{ label, amount, strong }`, and a chart is what `barChart` takes.
+// `{ label, amount, strong, nested }`, and a chart is what `barChart` takes.
 import { t } from '../../i18n';
 
 const row = (name, amount, strong = false) => ({ label: t(`reports.${name}`), amount, strong });
@@ -21,6 +21,7 @@ export function profitSection({ revenue, slices, profitAndLoss }) {
       ...byCategory.map(({ category, amount }) => ({
         label: t(`expenses.category.${category}`),
         amount,
+        nested: true,
       })),
       row(profit < 0 ? 'loss' : 'profit', profit, true),
     ],
