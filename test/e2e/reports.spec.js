@@ -1,4 +1,4 @@
-import { dayOf, dueDateOf } from '#invoicing/dates.js';
+import { dueDateOf } from '#invoicing/dates.js';
 import { recordPayment } from '../../src/features/payments/api';
 import { syncOnce } from '../../src/shared/sync/syncOnce';
 import { newOwner } from '../support/accounts';
@@ -22,7 +22,9 @@ test('an invoice 45 days past due ages under 31–60, on Free too @check-11 @scr
   page,
 }) => {
   await startWorkspace(page);
-  const fields = { 'Issue date': dueDateOf(dayOf(Date.now()), -75), 'Days to pay': '30' };
+  // The browser's time zone differs from Node's. The 'sv' locale formats a date as YYYY-MM-DD.
+  const today = await page.evaluate(() => new Date().toLocaleDateString('sv'));
+  const fields = { 'Issue date': dueDateOf(today, -75), 'Days to pay': '30' };
   await addDocument(page, { newClient: 'Dana Reyes', lines: [{ unitPrice: '1250' }], fields });
   await printedPdf(page, () => button(page, 'Share PDF').click());
   await button(page, 'Back').click();
