@@ -4,7 +4,7 @@ import { nameOf } from '../../src/features/team/api';
 import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { useStore } from '../../src/shared/query/storeContext';
-import { ago, projectsLabel, rolePill } from './memberLabels';
+import { ago, formatProjectCount, rolePill } from './memberLabels';
 
 function noteOf({ state, readOnly, mailProblem, lastSyncAt, inviteExpiresAt }, format, now) {
   const warning = (note) => ({ note, noteColor: 'warning' });
@@ -30,7 +30,7 @@ export default function MemberCard({ member, onPress }) {
     <ListCard
       title={member.id === store.memberId ? t('team.you', { name }) : name}
       pill={current && rolePill(member.role)}
-      details={[member.name && member.email, current && projectsLabel(member)]}
+      details={[member.name && member.email, current && formatProjectCount(member)]}
       onPress={onPress}
       {...noteOf(member, useFormat(), store.now())}
     />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pill, Row, Section } from '../../components/ui';
 import { setAssignments } from '../../src/features/team/assignments';
-import { useAssignedProjects } from '../../src/features/team/queries';
+import { useAssignedProjectIds, useAssignedProjects } from '../../src/features/team/queries';
 import { t } from '../../src/i18n';
 import { ROWS_PER_PAGE } from '../../src/shared/query/hooks';
 import { useStore } from '../../src/shared/query/storeContext';
@@ -13,23 +13,30 @@ import { toggled } from './toggled';
 // A long-serving worker has hundreds, and the actions come after them.
 const AT_FIRST = 6;
 
-export default function MemberProjects({ memberId }) {
-  const navigation = useNavigation();
+function AssignmentSheet({ memberId, onClose }) {
   const store = useStore();
-  const [picking, setPicking] = useState(false);
-  const [shown, setShown] = useState(AT_FIRST);
-  const { data: projects } = useAssignedProjects(memberId);
-  if (!projects) return null;
+  const { data: assignedIds } = useAssignedProjectIds(memberId);
+  if (!assignedIds) return null;
 
-  const ids = projects.map(({ id }) => id);
-  function assign(picked) {
-    const [projectId, assigned] = toggled(ids, picked);
+  function saveAssignment(selectedIds) {
+    const [projectId, assigned] = toggled(assignedIds, selectedIds);
     return setAssignments(store, [{ projectId, memberId, assigned }]);
   }
 
+  return <ProjectsSheet value={assignedIds} onPick={saveAssignment} onClose={onClose} />;
+}
+
+export default function MemberProjects({ memberId }) {
+  const navigation = useNavigation();
+  const [picking, setPicking] = useState(false);
+  const [shown, setShown] = useState(AT_FIRST);
+  // The extra row indicates whether another page exists.
+  const { data: projects } = useAssignedProjects(memberId, shown + 1);
+  if (!projects) return null;
+
   return (
     <>
-      <Section title={t('projects.title')} footer={!ids.length && t('team.member.noProjects')}>
+      <Section title={t('projects.title')} footer={!projects.length && t('team.member.noProjects')}>
         <Row
           icon="check-square"
           color="link"
@@ -54,7 +61,7 @@ export default function MemberProjects({ memberId }) {
           />
         )}
       </Section>
-      {picking && <ProjectsSheet value={ids} onPick={assign} onClose={() => setPicking(false)} />}
+      {picking && <AssignmentSheet memberId={memberId} onClose={() => setPicking(false)} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { nameOf } from '../../src/features/team/api';
+import { MAX_PROJECT_COUNT, nameOf } from '../../src/features/team/api';
 import { t } from '../../src/i18n';
 
 const A_MOMENT_MS = 2 * 60_000;
@@ -19,8 +19,12 @@ export const memberChoice = (member) => ({
     .join(' · '),
 });
 
-export const projectsLabel = ({ role, projectCount: count }) =>
-  role === 'admin' ? t('team.member.allProjects') : t('team.member.projects', { count });
+export function formatProjectCount({ role, projectCount }) {
+  if (role === 'admin') return t('team.member.allProjects');
+  return projectCount > MAX_PROJECT_COUNT
+    ? t('team.member.projectsOverMax', { max: MAX_PROJECT_COUNT })
+    : t('team.member.projects', { count: projectCount });
+}
 
 export const ago = (instant, now) =>
   Date.parse(now) - Date.parse(instant) < A_MOMENT_MS

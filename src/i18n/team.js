@@ -45,6 +45,7 @@ export const team = {
     formerHint: 'No longer a member. Their evidence and log entries stay, under their name.',
     allProjects: 'All projects',
     projects: { zero: 'No projects', one: '1 project', other: '%{count} projects' },
+    projectsOverMax: '%{max}+ projects',
     noProjects: 'Until you assign a project, their project list is empty.',
     assign: 'Assign projects',
     inviteAgain: 'Invite again',

@@ -10,6 +10,9 @@ export const ROLES = ['field', 'admin'];
 /** What the screens call a member. */
 export const nameOf = (member) => member.name ?? member.email ?? t('team.formerMember');
 
+/** `projectCount` stops at one above this, so its cost does not grow with the project history. */
+export const MAX_PROJECT_COUNT = 99;
+
 const FIRST_ADMIN = `select id from {members} where status = 'active' and role = 'admin'
   order by joinedAt, id limit 1`;
 
@@ -21,8 +24,10 @@ const MEMBERS = `
     m.status = 'active' and m.id not in (
       select id from {members} where status = 'active'
       order by id = (${FIRST_ADMIN}) desc, joinedAt, id limit ?) as readOnly,
-    (select count(*) from {assignments} a join {projects} p on p.id = a.projectId
-     where a.memberId = m.id and a.deletedAt is null and p.deletedAt is null) as projectCount
+    (select count(*) from (
+      select 1 from {assignments} a cross join {projects} p on p.id = a.projectId
+      where a.memberId = m.id and a.deletedAt is null and p.deletedAt is null
+      limit ${MAX_PROJECT_COUNT + 1})) as projectCount
   from {members} m`;
 
 async function selectMembers(store, condition, params) {

@@ -37,11 +37,26 @@ export async function readCrews(store, projectIds) {
   return crews;
 }
 
-export const listAssignedProjects = (store, memberId) =>
+const selectAssignedProjects = (statusCondition) => `
+  select * from (
+    select p.id, p.name, p.siteAddress, p.status
+    from {assignments} a cross join {projects} p on p.id = a.projectId
+    where a.memberId = ? and a.deletedAt is null and p.deletedAt is null and ${statusCondition}
+    order by a.rowid desc limit ?)`;
+
+/** The first `limit` projects of `memberId`: most recently assigned first, archived ones last. */
+export const listAssignedProjects = (store, { memberId, limit }) =>
   store.all(
-    `select p.id, p.name, p.siteAddress, p.status
-     from {assignments} a join {projects} p on p.id = a.projectId
-     where a.memberId = ? and a.deletedAt is null and p.deletedAt is null
-     order by p.status = 'archived', p.createdAt desc`,
+    `${selectAssignedProjects("p.status != 'archived'")}
+     union all ${selectAssignedProjects("p.status = 'archived'")}
+     limit ?`,
+    [memberId, limit, memberId, limit, limit],
+  );
+
+export async function listAssignedProjectIds(store, memberId) {
+  const rows = await store.all(
+    'select projectId from {assignments} where memberId = ? and deletedAt is null',
     [memberId],
   );
+  return rows.map((row) => row.projectId);
+}

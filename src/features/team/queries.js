@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalQuery } from '../../shared/query/hooks';
 import { listMembers, readMember, readSeats } from './api';
-import { listAssignedProjects, readCrews } from './assignments';
+import { listAssignedProjectIds, listAssignedProjects, readCrews } from './assignments';
 import { listLeftovers } from './leftovers';
 
 const STEADY = { placeholderData: keepPreviousData };
@@ -20,7 +20,10 @@ export const useSeats = () => useLocalQuery('seats', null, readSeats);
 
 export const useCrews = (projectIds) => useLocalQuery('crews', projectIds, readCrews, STEADY);
 
-export const useAssignedProjects = (memberId) =>
-  useLocalQuery('assignedProjects', memberId, listAssignedProjects);
+export const useAssignedProjects = (memberId, limit) =>
+  useLocalQuery('assignedProjects', { memberId, limit }, listAssignedProjects, STEADY);
+
+export const useAssignedProjectIds = (memberId) =>
+  useLocalQuery('assignedProjectIds', memberId, listAssignedProjectIds);
 
 export const useLeftovers = () => useLocalQuery('leftovers', null, listLeftovers);

@@ -1,9 +1,6 @@
 // What this device keeps of the files that other devices made.
+import { DOWNLOADED_FULL_SIZE } from '../db/tables/files';
 import { localPathOf } from './openFile';
-
-// Small copies stay, so that lists and PDFs keep working with no signal.
-const CLEARABLE =
-  "syncState is null and localPath is not null and variant in ('original', 'stamped')";
 
 /** Fetches the logo and the saved signature, which any PDF made later with no signal will need. */
 export async function fetchLetterhead(store) {
@@ -19,11 +16,15 @@ export async function fetchLetterhead(store) {
 }
 
 export const readDownloadedBytes = async (reader) =>
-  (await reader.first(`select total(bytes) as bytes from {files} where ${CLEARABLE}`)).bytes;
+  (await reader.first(`select total(bytes) as bytes from {files} where ${DOWNLOADED_FULL_SIZE}`))
+    .bytes;
 
-/** Frees the space of full-size files fetched from the server. Nothing made here is touched. */
+/**
+ * Deletes downloaded full-size files. Keeps files created on this device, and the thumbnails and
+ * print copies that lists and PDFs need offline.
+ */
 export async function clearDownloads(store) {
-  const files = await store.all(`select id, localPath from {files} where ${CLEARABLE}`);
+  const files = await store.all(`select id, localPath from {files} where ${DOWNLOADED_FULL_SIZE}`);
   for (const { localPath } of files) await store.files.remove(localPath);
   await store.transaction((tx) =>
     tx.run('update {files} set localPath = null where id in (select value from json_each(?))', [

@@ -1,5 +1,9 @@
 import { id, integer, oneOf, required, text } from '../columns';
 
+/** SQL condition for a full-size file downloaded from the server. It has a partial index. */
+export const DOWNLOADED_FULL_SIZE =
+  "syncState is null and localPath is not null and variant in ('original', 'stamped')";
+
 export const fileTables = {
   files: {
     audience: 'owner',
@@ -38,6 +42,10 @@ export const fileTables = {
     },
     ready: (file) => file.sha256 !== null,
     workerMay: (file) => file.ownerTable === 'evidence',
-    indexes: ['(ownerId, variant)', "(createdAt) where syncState != 'synced'"],
+    indexes: [
+      '(ownerId, variant)',
+      "(createdAt) where syncState != 'synced'",
+      `(bytes) where ${DOWNLOADED_FULL_SIZE}`,
+    ],
   },
 };
