@@ -1,16 +1,6 @@
 -- What the portal function reads and writes for a link's holder. Only the service role calls these,
 -- and each checks the token itself.
 
--- The document as it stands: the first sign-off's content wins over any edit made meanwhile.
-create function private.shown_document(p_document_id uuid) returns public.documents
-language sql stable set search_path = '' as $$
-  select jsonb_populate_record(d, coalesce((
-    select jsonb_build_object('client_id', content -> 'clientId', 'project_id', content -> 'projectId',
-      'evidence_ids', content -> 'evidenceIds', 'signature_file_id', content -> 'signatureFileId')
-    from public.signoffs where document_id = d.id order by created_at, id limit 1), '{}'))
-  from public.documents d where id = p_document_id
-$$;
-
 create function private.shown_evidence(d public.documents) returns setof public.evidence
 language sql stable set search_path = '' as $$
   select * from public.evidence
@@ -41,9 +31,8 @@ create function public.portal_rows(p_token text) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   link private.portal_links := private.require_link(p_token);
-  shown public.documents := private.shown_document(link.document_id);
-  account uuid := (select client_id from public.documents where id = link.document_id);
-  ids uuid[] := array(select id from public.documents where client_id = account);
+  shown public.documents := (select d from public.documents d where id = link.document_id);
+  ids uuid[] := array(select id from public.documents where client_id = shown.client_id);
 begin
   return jsonb_build_object(
     'link', to_jsonb(link) - 'token',
@@ -55,7 +44,7 @@ begin
     'documents', array(select to_jsonb(r) from public.documents r where id = any (ids)),
     'events', array(select to_jsonb(r) from public.document_events r where document_id = any (ids)),
     'signoffs', array(select to_jsonb(r) from public.signoffs r where document_id = any (ids)),
-    'payments', array(select to_jsonb(r) from public.payments r where client_id = account),
+    'payments', array(select to_jsonb(r) from public.payments r where client_id = shown.client_id),
     'evidence', array(select to_jsonb(r) from private.shown_evidence(shown) r order by id),
     'files', array(select to_jsonb(r) from private.shown_files(shown) r order by created_at, id));
 end $$;
@@ -64,7 +53,7 @@ create function public.portal_file(p_token text, p_file_id uuid) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   link private.portal_links := private.require_link(p_token);
-  shown public.documents := private.shown_document(link.document_id);
+  shown public.documents := (select d from public.documents d where id = link.document_id);
   key text := (select private.object_key(f) from private.shown_files(shown) f where id = p_file_id);
 begin
   if key is null then
@@ -128,7 +117,7 @@ begin
     document.number || ' · ' || (p_signoff ->> 'signerName'));
 end $$;
 
-revoke all on function private.shown_document, private.shown_evidence, private.shown_files, private.lock_link,
+revoke all on function private.shown_evidence, private.shown_files, private.lock_link,
   public.portal_rows, public.portal_file, public.portal_mark_viewed, public.portal_sign
   from public, anon, authenticated;
 grant execute on function public.portal_rows, public.portal_file, public.portal_mark_viewed, public.portal_sign

@@ -1,11 +1,13 @@
 import { readKeptLook } from '../../src/features/branding/api';
+import { saveClient } from '../../src/features/clients/api';
 import {
   convertEstimate,
   listDocuments,
   readDocument,
   saveDocument,
 } from '../../src/features/documents/api';
-import { recordPayment } from '../../src/features/payments/api';
+import { readAccount, recordPayment } from '../../src/features/payments/api';
+import { listNotices } from '../../src/shared/sync/notices';
 import { syncOnce } from '../../src/shared/sync/syncOnce';
 import { newOwner } from '../support/accounts';
 import { secondDevice } from '../support/devices';
@@ -65,6 +67,37 @@ test('what the client signed on one device stands over an edit made on another',
 
   const invoice = await convertEstimate(stores[1], estimate.id);
   expect((await readDocument(stores[1], invoice.id)).settlement.total).toBe(22000);
+});
+
+describe('a sign-off that syncs after another device’s edit', () => {
+  async function signAfterRemoteEdit(getChanges) {
+    const { estimate, stores, syncBoth } = await twoDevices();
+    const [signingStore, editingStore] = stores;
+    await signOff(signingStore, estimate);
+    await recordPayment(signingStore, { documentId: estimate.id, amount: 11000, method: 'check' });
+    await saveDocument(editingStore, { id: estimate.id, ...(await getChanges(editingStore)) });
+    await syncOnce(editingStore);
+    await syncBoth();
+    return { estimate, signingStore, editingStore };
+  }
+
+  test('keeps the estimate and its deposit on the signing client’s account', async () => {
+    const { estimate, editingStore } = await signAfterRemoteEdit(async (store) => ({
+      clientId: (await saveClient(store, { name: 'Luis Novak' })).id,
+    }));
+    expect(await readAccount(editingStore, estimate.clientId)).toMatchObject({
+      deposits: 11000,
+      credit: 0,
+    });
+  });
+
+  test('reports the lost edit to the editing device only', async () => {
+    const { signingStore, editingStore } = await signAfterRemoteEdit(() => ({ taxRate: '20' }));
+    expect(await listNotices(editingStore)).toMatchObject([
+      { kind: 'lost', mine: { taxRate: '20' }, theirs: { taxRate: '10' } },
+    ]);
+    expect(await listNotices(signingStore)).toEqual([]);
+  });
 });
 
 test('an estimate signed and converted before it had a number keeps its terms', async () => {
