@@ -27,16 +27,17 @@ export default function DocumentCard({ document }) {
   const format = useFormat();
   const { id, status, total, balance } = document;
   const due = dueNote(document, useStore().today(), format);
+  const dateLine = joined(
+    due?.text ?? format.day(document.issueDate),
+    document.converted && t('documents.invoiced'),
+  );
+  const balanceLine = t('documents.owed', { amount: format.money(balance) });
   return (
     <ListCard
       title={document.clientName}
       pill={documentPill(status)}
       details={[joined(numberOf(document), document.projectName)]}
-      note={joined(
-        due?.text ?? format.day(document.issueDate),
-        due && balance !== total && t('documents.owed', { amount: format.money(balance) }),
-        document.converted && t('documents.invoiced'),
-      )}
+      note={due && balance !== total ? `${dateLine}\n${balanceLine}` : dateLine}
       noteColor={due?.color}
       amount={format.money(total)}
       amountColor={status === 'void' ? 'secondary' : undefined}

@@ -6,18 +6,23 @@ import { useFormat } from '../../src/shared/format/useFormat';
 import { entryPill, iconOf } from './entry/entryLook';
 import EntrySheet from './entry/EntrySheet';
 
-function Figures({ amount, struck, balance, entry }) {
+const RECEIVED_KINDS = ['payment', 'credit', 'from_credit'];
+
+function Figures({ kind, amount, struck, balance, entry, event }) {
   const { money } = useFormat();
   const pill = entry && entryPill(entry);
+  const isReceived = amount > 0 && RECEIVED_KINDS.includes(kind);
+  // `amount` is subtracted from the balance, so an event's is negated: a late fee prints as +$9.00.
+  const amountText = event ? `${amount < 0 ? '+' : ''}${money(-amount)}` : money(struck || amount);
   return (
     <Stack gap="none" align="flex-end">
       <Text
         figures
         weight="semibold"
-        color={!amount || entry?.reversalId ? 'secondary' : amount > 0 ? 'success' : 'text'}
+        color={!amount || entry?.reversalId ? 'secondary' : isReceived ? 'success' : 'text'}
         style={struck ? styles.struck : null}
       >
-        {money(struck || amount)}
+        {amountText}
       </Text>
       {balance !== undefined && !struck && (
         <Text variant="caption" color="secondary">

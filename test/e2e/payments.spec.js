@@ -28,6 +28,8 @@ const back = (page) => button(page, 'Back').click();
 
 async function sharedPdf(page, name) {
   const pdf = await printedPdf(page, () => button(page, 'Share PDF').click());
+  // The button ignores clicks while its spinner is rendered.
+  await expect(button(page, 'Share PDF').locator('[role=progressbar]')).toHaveCount(0);
   if (process.env.SCREENSHOTS)
     writeFileSync(`${process.env.SCREENSHOTS}/${name}-pdf.png`, pdf.picture(1));
   return pdf.text;
@@ -170,6 +172,7 @@ test('all that happens to real payments, offline, agrees to the cent @payments @
       /Late fee \$9\.00.*Bounced check 1042.*Balance due \$609\.00/s,
     );
     await see(page, '$400.00 of $1,009.00 paid');
+    await see(page, '+$9.00');
 
     await button(page, 'Write off balance').click();
     await fillPayment(sheet(page), { Amount: '0.50', Reason: 'Rounded down' });

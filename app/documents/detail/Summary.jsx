@@ -62,7 +62,7 @@ export default function Summary({ document }) {
 }
 
 const styles = StyleSheet.create({
-  client: { flex: 1 },
+  client: { flex: 1, minWidth: 0 },
   struck: { textDecorationLine: 'line-through' },
   action: { marginTop: 8, marginBottom: 4 },
 });

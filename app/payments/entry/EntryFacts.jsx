@@ -13,10 +13,11 @@ export default function EntryFacts({ account, entry, reversal, authors }) {
       who: authors[createdBy] ?? t('common.teammate'),
       when: moment(createdAt),
     });
+  const isSplit = parts.length > 1;
   const partText = (part) => {
     const holder = holderOf(account, part.documentId);
     const name = holder ? holder.number : t('payments.credit');
-    return parts.length > 1 ? `${name} · ${money(part.amount)}` : name;
+    return isSplit ? `${name} · ${money(part.amount)}` : name;
   };
   const ifAny = (cents) => cents > 0 && money(cents);
   const facts = [
@@ -25,7 +26,11 @@ export default function EntryFacts({ account, entry, reversal, authors }) {
     ['detail.bank', detail?.bank],
     ['detail.tendered', ifAny(detail?.tendered)],
     ['detail.changeGiven', ifAny(detail?.tendered - amount)],
-    [entry.cash < 0 ? 'entry.takenFrom' : 'entry.appliedTo', parts.map(partText).join('\n')],
+    [
+      entry.cash < 0 ? 'entry.takenFrom' : 'entry.appliedTo',
+      parts.map(partText).join('\n'),
+      isSplit,
+    ],
     ['entry.refunded', ifAny(refunded)],
     ['entry.alsoWrittenOff', ifAny(sumOf(entry.forgiven, 'amount'))],
     [kind === 'payment' ? 'note' : 'reason', entry.note, true],

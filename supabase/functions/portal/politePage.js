@@ -38,6 +38,13 @@ export function politePage(reason) {
     svg { width: 28px; padding: 16px; border-radius: 50%; background: #E8F0FE; fill: none; stroke: #004F9E; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
     h1 { margin: 12px 0 8px; font-size: 22px; line-height: 1.25; }
     p { margin: 0; color: #4C515B; }
+    @media (prefers-color-scheme: dark) {
+      :root { color-scheme: dark; }
+      body { color: #F3F5F8; background: #0A0B10; }
+      main { border-color: #262B36; background: #141720; }
+      svg { background: #12233A; stroke: #73B8FF; }
+      p { color: #A4ACB9; }
+    }
   </style>
 </head>
 <body>

@@ -4,7 +4,9 @@ import { SIGNATURE } from '../_shared/invoicing/signature.js';
 const OUTLINE = '#868C98';
 const DANGER = '#B3160C';
 
+// `only light` disables Android's automatic dark theme, which would hide dark signature strokes.
 export const portalStyles = ({ accent }) => `
+:root { color-scheme: only light; }
 [hidden], .problem:empty { display: none !important; }
 button { min-height: 52px; padding: 8px 16px; border: 0; border-radius: 12px; color: ${TEXT}; background: #E6E8EE; font: inherit; font-weight: 700; cursor: pointer; }
 button:active, button:disabled { opacity: .6; }
