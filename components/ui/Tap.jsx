@@ -19,7 +19,7 @@ export default function Tap({
     <Pressable
       role={role}
       aria-label={label}
-      accessibilityState={{ busy }}
+      aria-busy={busy}
       disabled={disabled}
       onPress={run}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
