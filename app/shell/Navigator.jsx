@@ -45,10 +45,13 @@ function Tabs() {
   );
 }
 
-/** The entry of the side rail that the current screen was reached from. */
-function placeOf({ routes: [first, second] }) {
-  const inMenu = screens.some(({ name, menu }) => menu && name === second?.name);
-  return inMenu ? second.name : (getFocusedRouteNameFromRoute(first) ?? tabs[0].name);
+const hasMenuEntry = (route) => screens.some(({ name, menu }) => menu && name === route.name);
+
+/** The name of the topmost route that has a side rail entry, or else of the focused tab. */
+function getActiveRailEntry({ routes }) {
+  const [tabsRoute] = routes;
+  const focusedTabName = getFocusedRouteNameFromRoute(tabsRoute) ?? tabs[0].name;
+  return routes.findLast(hasMenuEntry)?.name ?? focusedTabName;
 }
 
 const isBlack = (route) =>
@@ -61,7 +64,7 @@ export default function Navigator({ onPlaceChange, onBlackChange }) {
   const base = dark ? DarkTheme : DefaultTheme;
   useEffect(() => clearAddress, []);
   const report = () => {
-    onPlaceChange(placeOf(navigationRef.getRootState()));
+    onPlaceChange(getActiveRailEntry(navigationRef.getRootState()));
     onBlackChange(isBlack(navigationRef.getCurrentRoute()));
   };
   return (

@@ -26,3 +26,14 @@ test('a second tab offers to take over, and the first steps aside', async ({ pag
   await expect(tab(second, 'More')).toBeVisible();
   await expect(text(page, 'Ridgebook is open in another tab')).toBeVisible();
 });
+
+test('the side rail highlights the topmost screen that it lists', async ({ page }) => {
+  await startWorkspace(page);
+  await page.setViewportSize({ width: 1280, height: 844 });
+  const rail = page.getByRole('navigation');
+  await button(rail, 'Account').click();
+
+  await button(page.getByRole('main'), /^Plan/).click();
+
+  await expect(button(rail, 'Plan')).toHaveAttribute('aria-current', 'page');
+});
