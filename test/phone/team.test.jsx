@@ -118,6 +118,17 @@ test('an admin assigns, invites, passes a code on, edits access and removes', as
   await see('Former members');
 });
 
+test('an admin assigns a project from the worker’s screen', async () => {
+  const { crew: getCrewIds } = await launchAsAdmin({});
+  await press('More', 'tab');
+  await press('Team');
+  await press(/Lee Park/);
+  await press('Assign projects');
+  await press(/Hail damage/, 'checkbox');
+  await screen.findByRole('checkbox', { checked: true });
+  expect(await getCrewIds()).toEqual([lee.id]);
+});
+
 test('an invitation’s link leads past Create Workspace to a worker’s projects', async () => {
   const link = `ridgebook://join?code=${CODE}`;
   phone.link = link;
