@@ -45,7 +45,10 @@ function startSupabase(secrets) {
     cli(setup.start, { env: { ...process.env, ...setup.secrets, ...mail, ...secrets } });
     return supabaseStatus().API_URL;
   });
-  return supabaseStatus();
+  const status = supabaseStatus();
+  const warmUpScript = require.resolve('./warmUpSupabase');
+  execFileSync(process.execPath, [warmUpScript, status.API_URL, status.SERVICE_ROLE_KEY]);
+  return status;
 }
 
 /** The environment that builds the app against this Supabase, with the billing fake. */
