@@ -94,6 +94,13 @@ function smallPrint(settlement, look, formats) {
   return placed;
 }
 
+/** Returns a blank signature line for a printed estimate that awaits approval, or else null. */
+function getBlankSigner({ settlement: { document, signoff, status }, client }, frame) {
+  const awaitsApproval = document.kind === 'estimate' && !signoff && status !== 'void';
+  if (!awaitsApproval || frame?.medium === 'screen') return null;
+  return { name: client?.name, detail: 'Sign and date to approve' };
+}
+
 const signers = ({ settlement: { signoff }, look, images }, { day }) => [
   images.signature && { image: images.signature, name: look.name, detail: 'Contractor' },
   signoff && {
@@ -131,7 +138,7 @@ export function renderDocument(input, frame) {
     lineTable(settlement, formats),
     totals(sumRows(settlement, formats), beside),
     below,
-    signatures(signers(input, formats)),
+    signatures([...signers(input, formats), getBlankSigner(input, frame)]),
   ];
   const appendix = gallery(
     getAttachedEvidence(settlement, evidence),

@@ -85,7 +85,7 @@ export const parties = ({ people = [], facts = [], figure }) => markup`
 
 /** A table cell with a remark in smaller type. */
 export const detailed = (text, detail) =>
-  markup`${text}${when(detail, () => markup`<small>${detail}</small>`)}`;
+  markup`${text}${when(detail, () => markup` <small>${detail}</small>`)}`;
 
 /**
  * A table whose header repeats on each page and whose rows never split. `columns` are `{ title,

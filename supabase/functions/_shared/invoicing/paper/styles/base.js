@@ -68,7 +68,7 @@ body {
 .rows th.figures:nth-last-child(-n + 2) { width: 14%; }
 .rows .figures { min-width: 72px; text-align: right; }
 .rows td.wide { white-space: pre-line; unicode-bidi: plaintext; }
-.rows small { display: inline-block; margin-left: .7em; }
+.rows small { display: inline-block; }
 .rows .foot { font-weight: 700; break-before: avoid; }
 .figures, .totals dd { font-variant-numeric: tabular-nums; white-space: nowrap; }
 
