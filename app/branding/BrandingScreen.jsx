@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { readColor } from '#invoicing/paper/colors.js';
@@ -45,6 +45,14 @@ function BrandingForm({ profile, navigation }) {
   const wide = useWide();
   const [enlarged, setEnlarged] = useState(false);
   const form = useRuledForm(schema, typedValues(schema, profile, useFormat()));
+
+  // The enlarged preview hides the fields, so a failed validation must collapse it.
+  useEffect(() => {
+    const callback = ({ errors }) => {
+      if (Object.keys(errors).length > 0) setEnlarged(false);
+    };
+    return form.subscribe({ formState: { errors: true }, callback });
+  }, [form]);
 
   async function save(values) {
     await saveBranding(store, partOf(values, brandingRules), partOf(values, documentRules));

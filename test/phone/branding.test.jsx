@@ -108,3 +108,13 @@ test('HTML over the size limit is rejected with a message', async () => {
   const html = 'x'.repeat(MAX_HTML_BYTES + 1);
   await expect(sharePdf({ html, name: 'Invoice', paper: 'letter' })).rejects.toThrow(/over 15 MB/);
 });
+
+test('saving an invalid field collapses the enlarged preview to show the error', async () => {
+  await launchApp({ plan: 'professional' });
+  await press('More', 'tab');
+  await press('Branding');
+  await type('Main color', 'blue');
+  await press('Enlarge preview');
+  await press('Save');
+  expect(await screen.findByText(/Enter a hex color/)).toBeVisible();
+});
