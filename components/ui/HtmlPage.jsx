@@ -11,6 +11,10 @@ const swapScript = (html, reveal) => `
   if (part) scrollTo(0, part.offsetTop - ${PREVIEW_INSET});
   true;`;
 
+// The iOS scroll view default. WebView's own default has almost no momentum, and its Android
+// component does not accept the alias 'normal'.
+const DECELERATION_RATE = 0.998;
+
 const useCounter = () => useReducer((count) => count + 1, 0);
 
 /**
@@ -41,6 +45,7 @@ export default function HtmlPage({ html, reveal }) {
       onContentProcessDidTerminate={remount}
       onRenderProcessGone={remount}
       textZoom={100}
+      decelerationRate={DECELERATION_RATE}
       nestedScrollEnabled
       style={styles.page}
     />
