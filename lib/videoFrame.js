@@ -1,13 +1,17 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
+import { t } from '../src/i18n';
 import { PHOTO_QUALITY, frameTimeOf } from './cameraSettings';
+import { Refusal } from './errors';
 
 const waitUntilReady = (player) =>
   new Promise((resolve, reject) => {
     player.addListener('statusChange', ({ status, error }) => {
       if (status === 'readyToPlay') resolve();
-      if (status === 'error') reject(new Error(error?.message));
+      if (status === 'error') {
+        reject(new Refusal(t('capture.failure.unreadableVideo'), { cause: error }));
+      }
     });
   });
 

@@ -1,4 +1,6 @@
+import { t } from '../src/i18n';
 import { PHOTO_QUALITY, frameTimeOf } from './cameraSettings';
+import { Refusal } from './errors';
 
 // A <video> rather than WebCodecs, so that a browser that cannot stamp a clip still has its frame.
 export async function readFrame(uri) {
@@ -6,7 +8,8 @@ export async function readFrame(uri) {
   const set = (values, event) =>
     new Promise((resolve, reject) => {
       video.addEventListener(event, resolve, { once: true });
-      video.onerror = () => reject(new Error(video.error.message));
+      video.onerror = () =>
+        reject(new Refusal(t('capture.failure.unreadableVideo'), { cause: video.error }));
       Object.assign(video, values);
     });
   try {
