@@ -69,7 +69,8 @@ export function openDarkroom(store, tools) {
     measureVideo(store, tools, path).catch((error) => console.warn('Clip not measured', error));
 
   function fail(id, error) {
-    if (!(error instanceof Refusal)) console.warn('Evidence not stamped', error);
+    // Closing the workspace pauses the queue and aborts its running job, which is expected.
+    if (!paused && !(error instanceof Refusal)) console.warn('Evidence not stamped', error);
     failures.setState({ [id]: { message: messageOf(error), code: error.code } });
   }
 
