@@ -14,6 +14,7 @@ import { ON_BLACK } from '../evidence/onBlack';
 import CameraButton from './CameraButton';
 import CameraControls from './CameraControls';
 import CameraProblem from './CameraProblem';
+import CameraStarting from './CameraStarting';
 import LocationChip from './LocationChip';
 import ProjectChooser from './ProjectChooser';
 import RecordingTimer from './RecordingTimer';
@@ -69,7 +70,6 @@ export default function CaptureScreen({ navigation, route: { params } }) {
             <RecordingTimer startedAt={camera.recording.startedAt} />
           ) : (
             <CameraButton
-              icon="home"
               after="chevron-down"
               title={project?.name ?? t('capture.project.choose')}
               label={project ? t('capture.project.current', project) : undefined}
@@ -85,10 +85,11 @@ export default function CaptureScreen({ navigation, route: { params } }) {
           <Notice tone="warning" icon="mic-off" message={t('capture.silent')} />
         )}
         <View style={styles.middle}>
+          {camera.live && !camera.ready && !camera.problem && <CameraStarting />}
           {camera.problem && <CameraProblem problem={camera.problem} onRetry={camera.retry} />}
           {camera.canZoom && <ZoomButtons camera={camera} />}
         </View>
-        <ShotStrip shots={shots} onOpen={openShot} />
+        <ShotStrip shots={shots} capturing={camera.capturing} onOpen={openShot} />
       </View>
       <View style={{ paddingBottom }}>
         <CameraControls

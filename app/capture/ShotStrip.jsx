@@ -11,19 +11,20 @@ import { ON_BLACK } from '../evidence/onBlack';
 const SHOWN = 12;
 const SIDE = 56;
 
-function ShotTile({ shot, number, newest, onPress }) {
+function ShotTile({ shot, number, active, onPress }) {
   const styles = useStyles();
   const failed = Boolean(useDarkroom().failures[shot.id]);
   const state = shot.thumbId ? 'stamped' : failed ? 'failed' : 'stamping';
-  // Originals are costly to decode, so only the last one stands in for its thumbnail.
-  const standIn = newest && shot.type === 'photo' ? shot.originalId : null;
-  const { uri } = useFileUri(shot.thumbId ?? standIn);
+  // Decoding an original and animating are expensive, so only the `active` tile does either.
+  const fallbackFileId = active && shot.type === 'photo' ? shot.originalId : null;
+  const { uri } = useFileUri(shot.thumbId ?? fallbackFileId);
   const name = t(`capture.type.${shot.type}`);
   return (
     <Tap label={t(`capture.shot.${state}`, { name, number })} onPress={onPress} style={styles.tile}>
       {uri && <Image source={{ uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
       <View style={[styles.face, state !== 'stamped' && styles.dimmed]}>
-        {state === 'stamping' && <ActivityIndicator aria-hidden color={ON_BLACK.text} />}
+        {state === 'stamping' && active && <ActivityIndicator aria-hidden color={ON_BLACK.text} />}
+        {state === 'stamping' && !active && <Icon name="clock" color={ON_BLACK.secondary} />}
         {state === 'failed' && <Icon name="alert-triangle" color={ON_BLACK.text} />}
         {state === 'stamped' && shot.type === 'video' && <Icon name="play" color={ON_BLACK.text} />}
       </View>
@@ -32,7 +33,7 @@ function ShotTile({ shot, number, newest, onPress }) {
 }
 
 /** How many shots are saved so far, and the latest of them, newest first. */
-export default function ShotStrip({ shots, onOpen }) {
+export default function ShotStrip({ shots, capturing, onOpen }) {
   const styles = useStyles();
   if (!shots.length) return null;
   return (
@@ -59,7 +60,7 @@ export default function ShotStrip({ shots, onOpen }) {
           <ShotTile
             shot={item}
             number={shots.length - index}
-            newest={index === 0}
+            active={index === 0 && !capturing}
             onPress={() => onOpen(item.id)}
           />
         )}

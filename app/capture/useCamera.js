@@ -63,6 +63,7 @@ export function useCamera({ focused }) {
     zoomBy: (step) =>
       setSettings((now) => ({ ...now, zoom: Math.min(Math.max(now.zoom + step, 0), 1) })),
     retry: () => setAttempt((count) => count + 1),
+    capturing: Boolean(pendingCapture),
     live: focused || Boolean(pendingCapture),
     viewKey: [settings.type, settings.facing, attempt].join(),
     view: { ...settings, ref, onState: setState },
