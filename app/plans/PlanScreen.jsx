@@ -19,8 +19,13 @@ function Usage() {
   const { limits, plan } = useAccess();
   const { data: usage = {} } = usePlanUsage();
   const limited = Object.entries(usage).filter(([limit]) => limits[limit] !== Infinity);
+  const isOverLimit = limited.some(([limit, used]) => used > limits[limit]);
   return (
-    <Section padded title={t('plans.usageTitle', { plan: nameOf(plan) })}>
+    <Section
+      padded
+      title={t('plans.usageTitle', { plan: nameOf(plan) })}
+      footer={isOverLimit && t('plans.overLimit')}
+    >
       <Stack>
         {limited.map(([limit, used]) => {
           const label = t(`plans.usage.${limit}`, { used, count: limits[limit] });

@@ -11,7 +11,7 @@ import { useSyncState } from './useSyncState';
 
 function hintOf(store, { state, failure }) {
   if (state === 'off') return t(hasServer(store) ? 'sync.hint.free' : 'sync.hint.noServer');
-  if (state === 'failed') return messageOf(failure);
+  if (state === 'failed') return `${messageOf(failure)} ${t('sync.hint.failed')}`;
   return ['offline', 'unreachable', 'signedOut'].includes(state) && t(`sync.hint.${state}`);
 }
 

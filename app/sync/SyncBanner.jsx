@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { navigationRef } from '../../components/navigation/navigationRef';
 import { Notice } from '../../components/ui';
 import { t } from '../../src/i18n';
@@ -9,6 +9,9 @@ import { useSyncState } from './useSyncState';
 const PENDING_DELAY_MS = 8000;
 const CONNECTING_DELAY_MS = 3000;
 const TITLED_STATES = ['offline', 'signedOut', 'unreachable', 'failed', 'loading'];
+
+const subscribeToNavigation = (listener) => navigationRef.addListener('state', listener);
+const getRouteName = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : null);
 
 /** Whether `condition` has been true continuously for `delayMs`. */
 function useDelayedFlag(condition, delayMs) {
@@ -24,10 +27,11 @@ function useDelayedFlag(condition, delayMs) {
   return condition && hasElapsed;
 }
 
-/** Shows the sync state and its non-zero counts, and renders nothing when there are none to report. */
+/** Shows the sync state and its non-zero counts above every screen except Sync, which lists them. */
 export default function SyncBanner() {
   const styles = useStyles();
   const { state, title, tone, icon, counts } = useSyncState();
+  const routeName = useSyncExternalStore(subscribeToNavigation, getRouteName);
   const isPushSlow = useDelayedFlag(counts.waiting + counts.uploading > 0, PENDING_DELAY_MS);
   const isFirstPullSlow = useDelayedFlag(state === 'connecting', CONNECTING_DELAY_MS);
 
@@ -38,7 +42,7 @@ export default function SyncBanner() {
     .filter((name) => counts[name])
     .map((name) => t(`sync.count.${name}`, { count: counts[name] }));
   if (showsTitle) messageParts.unshift(title);
-  if (!messageParts.length) return null;
+  if (!messageParts.length || routeName === 'Sync') return null;
 
   const isIdle = state === 'synced' || state === 'off';
   return (

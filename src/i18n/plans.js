@@ -9,6 +9,7 @@ export const plans = {
   noAnswer:
     'The store has not answered, so your plan is unchanged. If you were charged, choose Restore purchases.',
   usageTitle: 'Your use of %{plan}',
+  overLimit: 'Whatever is over a limit is read-only. Nothing has been deleted.',
   usage: {
     seats: { one: '%{used} of 1 seat', other: '%{used} of %{count} seats' },
     projects: '%{used} of %{count} projects',

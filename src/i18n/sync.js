@@ -22,6 +22,7 @@ export const sync = {
   hint: {
     offline: 'Keep working. Everything is saved here and goes up when you have signal.',
     unreachable: 'Everything is saved here, and Ridgebook keeps trying by itself.',
+    failed: 'Everything is still saved on this device.',
     signedOut: 'Your sign-in has ended. Everything is still saved on this device.',
     free: 'On Free, new work stays on this device alone. An upgrade uploads all of it.',
     noServer: 'This workspace has no server, so it stays on this device alone.',
