@@ -32,7 +32,7 @@ export default function ActivityScreen() {
           <Card padded>
             <Text>{sentenceOf(entry, { memberId, money })}</Text>
             <Text variant="small" color="secondary">
-              {moment(entry.createdAt)}
+              {[moment(entry.createdAt), entry.projectName].filter(Boolean).join(' · ')}
             </Text>
           </Card>
         )}

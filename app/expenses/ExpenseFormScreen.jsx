@@ -4,6 +4,7 @@ import {
   DateField,
   FormScreen,
   LoadedScreen,
+  Notice,
   Row,
   SelectField,
   TextField,
@@ -13,11 +14,11 @@ import { removeExpense, saveExpense } from '../../src/features/expenses/api';
 import { useExpense } from '../../src/features/expenses/queries';
 import { t } from '../../src/i18n';
 import { EXPENSE_CATEGORIES } from '../../src/shared/db/tables/office';
-import { askToDelete, toast } from '../../src/shared/feedback/feedback';
+import { askToDelete, offerUpgrade, toast } from '../../src/shared/feedback/feedback';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { rules } from '../../src/shared/forms/rules';
 import { useRuledForm } from '../../src/shared/forms/useRuledForm';
-import { useStore } from '../../src/shared/query/storeContext';
+import { useAccess, useStore } from '../../src/shared/query/storeContext';
 import ProjectField from '../projects/ProjectField';
 
 const CATEGORIES = EXPENSE_CATEGORIES.map((value) => ({
@@ -39,6 +40,7 @@ const schema = z.object({
 function ExpenseForm({ expense = {}, navigation }) {
   const store = useStore();
   const format = useFormat();
+  const isReadOnly = !useAccess().has('expenses');
   const {
     id,
     category = 'materials',
@@ -76,6 +78,14 @@ function ExpenseForm({ expense = {}, navigation }) {
 
   return (
     <FormScreen title={t(id ? 'expenses.edit' : 'expenses.add')} form={form} onSave={save}>
+      {isReadOnly && (
+        <Notice
+          tone="warning"
+          icon="lock"
+          message={t('expenses.readOnly')}
+          onPress={() => offerUpgrade('expenses')}
+        />
+      )}
       <Card>
         <TextField
           required
@@ -105,7 +115,7 @@ function ExpenseForm({ expense = {}, navigation }) {
         <TextField name="note" kind="long" label={t('expenses.note')} />
         <PhotoField name="receipt" variant="receipt" label={t('expenses.receipt')} />
       </Card>
-      {id && (
+      {id && !isReadOnly && (
         <Card>
           <Row icon="trash-2" color="danger" title={t('expenses.delete')} onPress={remove} />
         </Card>

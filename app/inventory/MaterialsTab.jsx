@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, Card, PagedList, Row } from '../../components/ui';
 import { useSiteStockPages } from '../../src/features/inventory/queries';
@@ -7,17 +6,23 @@ import { useFormat } from '../../src/shared/format/useFormat';
 import { useAccess } from '../../src/shared/query/storeContext';
 import ItemPickerSheet from './ItemPickerSheet';
 import MoveSheet from './MoveSheet';
+import NewItemSheet from './NewItemSheet';
 
 export default function MaterialsTab({ project }) {
-  const navigation = useNavigation();
   const format = useFormat();
   const { isAdmin } = useAccess();
   const [picking, setPicking] = useState(false);
+  const [creating, setCreating] = useState(false);
   const [move, setMove] = useState(null);
+
+  function addToSite(item) {
+    const canTransfer = Number(item.onHand) > 0;
+    setMove({ item, reasons: canTransfer ? ['transfer', 'receive'] : ['receive'] });
+  }
 
   function createItem() {
     setPicking(false);
-    navigation.navigate('NewItem');
+    setCreating(true);
   }
 
   return (
@@ -51,7 +56,7 @@ export default function MaterialsTab({ project }) {
       />
       {picking && (
         <ItemPickerSheet
-          onPick={(item) => setMove({ item, reasons: ['transfer', 'receive'] })}
+          onPick={addToSite}
           onClose={() => setPicking(false)}
           footer={
             <Button
@@ -61,6 +66,12 @@ export default function MaterialsTab({ project }) {
               onPress={createItem}
             />
           }
+        />
+      )}
+      {creating && (
+        <NewItemSheet
+          onCreated={(item) => setMove({ item, reasons: ['receive'] })}
+          onClose={() => setCreating(false)}
         />
       )}
       {move && <MoveSheet {...move} siteId={project.id} onClose={() => setMove(null)} />}

@@ -1,5 +1,7 @@
+import { useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Card, TextField } from '../../components/ui';
+import { Card, Row, TextField } from '../../components/ui';
+import { useClientRecord } from '../../src/features/clients/queries';
 import { t } from '../../src/i18n';
 import { address } from '../../src/shared/db/columns';
 import { rules } from '../../src/shared/forms/rules';
@@ -23,6 +25,10 @@ export function useProjectForm({
 }
 
 export default function ProjectFields({ children }) {
+  const { setValue } = useFormContext();
+  const [clientId, siteAddress] = useWatch({ name: ['clientId', 'siteAddress'] });
+  const { data: client } = useClientRecord(clientId);
+  const clientAddress = client?.address?.replace(/,?\s*\n\s*/g, ', ');
   return (
     <Card>
       <TextField
@@ -33,6 +39,15 @@ export default function ProjectFields({ children }) {
       />
       <ClientField name="clientId" />
       <TextField name="siteAddress" kind="name" label={t('projects.siteAddress')} />
+      {Boolean(clientAddress) && !siteAddress && (
+        <Row
+          icon="map-pin"
+          color="link"
+          title={t('projects.useClientAddress')}
+          detail={clientAddress}
+          onPress={() => setValue('siteAddress', clientAddress, { shouldDirty: true })}
+        />
+      )}
       {children}
     </Card>
   );

@@ -22,8 +22,10 @@ export default function ProjectListScreen({ navigation }) {
   const manages = useAccess().can('manageProjects');
   const [status, setStatus] = useState('open');
   const [search, setSearch] = useState('');
-  const projects = useProjectPages({ status, search });
-  const { data: count } = useProjectCount({ status, search });
+  // The All filter omits archived projects, except from search results.
+  const filter = status === 'open' && search.trim() ? { search } : { status, search };
+  const projects = useProjectPages(filter);
+  const { data: count } = useProjectCount(filter);
   const { data: total } = useProjectCount({});
 
   const create = manages && {
@@ -58,7 +60,10 @@ export default function ProjectListScreen({ navigation }) {
     </>
   );
   const empty = total
-    ? { icon: 'filter', title: t('projects.emptyStatus') }
+    ? {
+        icon: 'filter',
+        title: t(status === 'open' ? 'projects.allArchived' : 'projects.emptyStatus'),
+      }
     : {
         icon: 'home',
         title: t('projects.empty'),

@@ -1,12 +1,13 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, Card, DateField, FormSheet, SelectField, TextField } from '../../components/ui';
 import { removeTask, saveTask } from '../../src/features/tasks/api';
-import { useTaskTakers } from '../../src/features/tasks/queries';
+import { useAssignableMembers } from '../../src/features/tasks/queries';
 import { t } from '../../src/i18n';
 import { askToDelete } from '../../src/shared/feedback/feedback';
 import { rules } from '../../src/shared/forms/rules';
 import { useRuledForm } from '../../src/shared/forms/useRuledForm';
-import { useStore } from '../../src/shared/query/storeContext';
+import { useAccess, useStore } from '../../src/shared/query/storeContext';
 
 const schema = z.object({
   title: rules.text(),
@@ -15,15 +16,17 @@ const schema = z.object({
 });
 
 export default function TaskSheet({
-  task: { id, projectId, title = '', assigneeId = null, dueDate = null },
+  task: { id, projectId, title = '', assigneeId = null, assigneeName, dueDate = null },
   onClose,
 }) {
   const store = useStore();
   const form = useRuledForm(schema, { title, assigneeId, dueDate });
-  const { data: takers = [] } = useTaskTakers(projectId);
+  const hasTeam = useAccess().has('team');
+  const selectedAssigneeId = useWatch({ control: form.control, name: 'assigneeId' });
+  const { data: members = [] } = useAssignableMembers(projectId);
   const options = [
     { value: null, label: t('tasks.anyone') },
-    ...takers.map((member) => ({ value: member.id, label: member.name ?? t('common.you') })),
+    ...members.map((member) => ({ value: member.id, label: member.name ?? t('common.you') })),
   ];
 
   async function remove() {
@@ -47,7 +50,14 @@ export default function TaskSheet({
           placeholder={t('tasks.titlePlaceholder')}
           autoFocus={!id}
         />
-        <SelectField name="assigneeId" label={t('tasks.assignee')} options={options} />
+        <SelectField
+          name="assigneeId"
+          label={t('tasks.assignee')}
+          options={options}
+          // The saved assignee is missing from `options` after losing access to the project.
+          display={selectedAssigneeId === assigneeId ? assigneeName : null}
+          hint={hasTeam ? t('tasks.assigneeHint') : null}
+        />
         <DateField name="dueDate" label={t('tasks.dueDate')} />
       </Card>
       {id && <Button variant="dangerLink" title={t('tasks.delete')} onPress={remove} />}

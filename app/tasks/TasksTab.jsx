@@ -3,21 +3,27 @@ import { Card, Icon, IconButton, PagedList, Stack, Tap, Text } from '../../compo
 import { setTaskDone } from '../../src/features/tasks/api';
 import { useTaskPages } from '../../src/features/tasks/queries';
 import { t } from '../../src/i18n';
+import { useReadOnly } from '../../src/shared/access/useReadOnly';
+import { showFailure } from '../../src/shared/feedback/feedback';
 import { useFormat } from '../../src/shared/format/useFormat';
 import { useAccess, useStore } from '../../src/shared/query/storeContext';
 import { themed } from '../../theme';
 import TaskSheet from './TaskSheet';
 
+function formatAssignee({ assigneeId, assigneeName, assigneeStatus }, currentMemberId) {
+  if (!assigneeId) return null;
+  if (assigneeId === currentMemberId) return t('common.you');
+  const name = assigneeName ?? t('common.teammate');
+  return assigneeStatus === 'removed' ? t('tasks.formerAssignee', { name }) : name;
+}
+
 function TaskCard({ task, onEdit }) {
   const styles = useStyles();
   const store = useStore();
   const format = useFormat();
-  const { id, title, done, dueDate, assigneeId, assigneeName } = task;
+  const { id, title, done, dueDate } = task;
   const late = !done && dueDate !== null && dueDate < store.today();
-  const assignee =
-    assigneeId === store.memberId
-      ? t('common.you')
-      : assigneeId && (assigneeName ?? t('common.teammate'));
+  const assignee = formatAssignee(task, store.memberId);
   const due = dueDate && t(late ? 'tasks.overdue' : 'tasks.due', { day: format.day(dueDate) });
   const detail = [assignee, due].filter(Boolean).join(' · ');
   return (
@@ -63,10 +69,12 @@ export default function TasksTab({ project }) {
   const manages = useAccess().can('manageProjects');
   const tasks = useTaskPages(project.id);
   const [editing, setEditing] = useState(null);
+  const readOnlyRefusal = useReadOnly({ projectId: project.id });
+  const openEditor = (task) => (readOnlyRefusal ? showFailure(readOnlyRefusal) : setEditing(task));
   const add = manages && {
     title: t('tasks.add'),
-    icon: 'plus',
-    onPress: () => setEditing({ projectId: project.id }),
+    icon: readOnlyRefusal ? 'lock' : 'plus',
+    onPress: () => openEditor({ projectId: project.id }),
   };
   return (
     <>
@@ -78,7 +86,7 @@ export default function TasksTab({ project }) {
           title: t('tasks.empty'),
           message: t(manages ? 'tasks.emptyHint' : 'tasks.emptyForWorker'),
         }}
-        renderRow={(task) => <TaskCard task={task} onEdit={manages && setEditing} />}
+        renderRow={(task) => <TaskCard task={task} onEdit={manages && openEditor} />}
       />
       {editing && <TaskSheet task={editing} onClose={() => setEditing(null)} />}
     </>

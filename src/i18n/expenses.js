@@ -31,6 +31,7 @@ export const expenses = {
   },
   empty: 'No expenses',
   emptyHint: 'Record what a job costs, and reports will show what it earned.',
+  readOnly: 'Expenses are read-only on your plan. Adding and editing them come with Premium.',
   saved: 'Expense saved',
   delete: 'Delete expense',
   deleteQuestion: 'Delete this expense of %{amount}?',

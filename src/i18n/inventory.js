@@ -41,7 +41,7 @@ export const inventory = {
   reason: 'Reason',
   available: '%{quantity} on hand',
   notEnough: 'Only %{quantity} %{unit} on hand there. Stock cannot go below zero.',
-  samePlace: 'Choose a different place from where it is now.',
+  samePlace: 'A transfer needs two different places.',
   noChange: 'That is the quantity already on record.',
   siteEmpty: 'No materials on site',
   siteEmptyHint: 'Bring stock here from the warehouse, then log it as it is used.',

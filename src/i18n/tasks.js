@@ -5,6 +5,8 @@ export const tasks = {
   title: 'Task',
   titlePlaceholder: 'Tarp the north slope',
   assignee: 'Assignee',
+  assigneeHint: 'Field workers are listed once they are on this project’s crew.',
+  formerAssignee: '%{name} (no longer a member)',
   anyone: 'Anyone',
   dueDate: 'Due date',
   due: 'Due %{day}',

@@ -5,7 +5,8 @@ import { readExpenseTotals, removeExpense, saveExpense } from '../../src/feature
 import { readItem, removeItem, saveItem } from '../../src/features/inventory/api';
 import { moveStock } from '../../src/features/inventory/moves';
 import { readProject, saveProject } from '../../src/features/projects/api';
-import { saveTask, setTaskDone } from '../../src/features/tasks/api';
+import { listAssignableMembers, saveTask, setTaskDone } from '../../src/features/tasks/api';
+import { putRows } from '../../src/shared/db/rows';
 import { localStore, setLocalPlan } from '../support/device';
 
 const SHINGLES = { name: 'Shingles', sku: 'SH-1', unit: 'bundle', unitPrice: '38.5' };
@@ -116,4 +117,29 @@ test('a worker completes a task but cannot edit it, and the log says so plainly'
       'The client approved EST-0001',
     ],
   );
+});
+
+test('a task’s activity entry names its project', async () => {
+  const store = await localStore();
+  const project = await saveProject(store, { name: 'Oak' });
+  await saveTask(store, { projectId: project.id, title: 'Tarp' });
+
+  expect(await listActivity(store, { limit: 1 })).toMatchObject([
+    { label: 'Tarp', projectName: 'Oak' },
+  ]);
+});
+
+test('a task can be assigned to an invited member but not to a removed one', async () => {
+  const store = await localStore({ plan: 'professional' });
+  const project = await saveProject(store, { name: 'Oak' });
+  const owner = await store.get('members', store.memberId);
+  await store.transaction((tx) =>
+    putRows(tx, 'members', [
+      { ...owner, id: store.newId(), name: 'Ana Cruz', status: 'invited' },
+      { ...owner, id: store.newId(), name: 'Lee Park', status: 'removed' },
+    ]),
+  );
+
+  const members = await listAssignableMembers(store, project.id);
+  expect(members.map(({ name }) => name)).toEqual(['Ana Cruz', 'Sam Ortiz']);
 });

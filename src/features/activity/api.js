@@ -1,7 +1,11 @@
 export const listActivity = (store, { memberId, limit, offset = 0 }) =>
   store.all(
-    `select a.*, coalesce(m.name, m.email) as actorName
-     from {activity_entries} a left join {members} m on m.id = a.createdBy
+    `select a.*, coalesce(m.name, m.email) as actorName, p.name as projectName
+     from {activity_entries} a
+       left join {members} m on m.id = a.createdBy
+       left join {evidence} e on e.id = a.entityId
+       left join {tasks} t on t.id = a.entityId
+       left join {projects} p on p.id = coalesce(e.projectId, t.projectId)
      ${memberId ? 'where a.createdBy = ?' : ''}
      order by a.createdAt desc, a.rowid desc limit ? offset ?`,
     [...(memberId ? [memberId] : []), limit, offset],

@@ -19,6 +19,9 @@ export const readExpenseTotals = (store, { projectId = '', period }) =>
     [projectId, ...daysOfPeriod(period, store.today()).map((day) => day.slice(0, 7))],
   );
 
+export const hasExpenses = async (store) =>
+  Boolean(await store.first('select 1 from {expenses} where deletedAt is null limit 1'));
+
 export async function readExpense(store, id) {
   const expense = await store.get('expenses', id);
   if (!expense || expense.deletedAt) return null;

@@ -30,7 +30,7 @@ export const moveStock = (store, { itemId, reason, note, ...typed }) =>
     const change = Big(typed.quantity).minus(reason === 'adjust' ? atTarget : 0);
 
     if (reason === 'transfer' && fromProjectId === toProjectId)
-      throw refuse('inventory.samePlace', {}, 'toProjectId');
+      throw refuse('inventory.samePlace', {}, 'fromProjectId');
     if (reason === 'adjust' && change.eq(0)) throw refuse('inventory.noChange');
     if (change.eq(0) || Big(typed.quantity).lt(0)) throw refuse('common.field.positive');
     if (takesStock(reason) && change.gt(atSource)) {

@@ -1,18 +1,18 @@
 export const listTasks = (store, { projectId, limit, offset = 0 }) =>
   store.rows(
     'tasks',
-    `select t.*, coalesce(m.name, m.email) as assigneeName
+    `select t.*, coalesce(m.name, m.email) as assigneeName, m.status as assigneeStatus
      from {tasks} t left join {members} m on m.id = t.assigneeId
      where t.projectId = ? and t.deletedAt is null
      order by t.done, t.dueDate nulls last, t.createdAt limit ? offset ?`,
     [projectId, limit, offset],
   );
 
-/** The members who can see this project's tasks. */
-export const listTaskTakers = (store, projectId) =>
+/** Lists the active and invited members who have access to the project `projectId`. */
+export const listAssignableMembers = (store, projectId) =>
   store.all(
     `select id, coalesce(name, email) as name from {members}
-     where status = 'active' and (role = 'admin'
+     where status != 'removed' and (role = 'admin'
        or id in (select memberId from {assignments} where projectId = ? and deletedAt is null))
      order by searchText`,
     [projectId],

@@ -1,6 +1,7 @@
 import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
-import { listTaskTakers, listTasks } from './api';
+import { listAssignableMembers, listTasks } from './api';
 
 export const useTaskPages = (projectId) => useLocalPages('tasks', { projectId }, listTasks);
 
-export const useTaskTakers = (projectId) => useLocalQuery('taskTakers', projectId, listTaskTakers);
+export const useAssignableMembers = (projectId) =>
+  useLocalQuery('assignableMembers', projectId, listAssignableMembers);
