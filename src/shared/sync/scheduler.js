@@ -79,8 +79,9 @@ export function startScheduler(store, { report, renewSession }) {
   return {
     syncNow,
     setNetwork(found) {
+      const isReconnect = found.online && !network.online;
       network = found;
-      report(found);
+      report(isReconnect ? { ...found, failure: null } : found);
       if (found.online) syncNow();
     },
     setInFront(found) {
