@@ -184,7 +184,7 @@ export const documents = {
   },
   convert: {
     action: 'Convert to invoice',
-    done: '%{number} created',
+    done: 'Invoice created',
     open: 'Open invoice %{number}',
     from: 'From estimate',
     notApproved: 'Only an approved estimate can become an invoice.',

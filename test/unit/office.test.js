@@ -6,8 +6,10 @@ import { readItem, removeItem, saveItem } from '../../src/features/inventory/api
 import { moveStock } from '../../src/features/inventory/moves';
 import { readProject, saveProject } from '../../src/features/projects/api';
 import { listAssignableMembers, saveTask, setTaskDone } from '../../src/features/tasks/api';
+import { takeOverNumbering } from '../../src/shared/db/numbering';
 import { putRows } from '../../src/shared/db/rows';
 import { localStore, setLocalPlan } from '../support/device';
+import { addInvoice } from '../support/documents';
 
 const SHINGLES = { name: 'Shingles', sku: 'SH-1', unit: 'bundle', unitPrice: '38.5' };
 
@@ -142,4 +144,12 @@ test('a task can be assigned to an invited member but not to a removed one', asy
 
   const members = await listAssignableMembers(store, project.id);
   expect(members.map(({ name }) => name)).toEqual(['Ana Cruz', 'Sam Ortiz']);
+});
+
+test('an activity entry shows the final number of a document created offline', async () => {
+  const store = await localStore({ plan: 'professional' });
+  await addInvoice(store);
+  await store.transaction(takeOverNumbering);
+
+  expect(await listActivity(store, { limit: 1 })).toMatchObject([{ label: 'INV-0001' }]);
 });

@@ -16,7 +16,7 @@ function InvoiceButton({ estimate: { id, invoice } }) {
 
   async function convert() {
     const made = await convertEstimate(store, id);
-    if (!invoice) toast(t('documents.convert.done', { number: numberOf(made) }));
+    if (!invoice) toast(t('documents.convert.done'));
     navigation.push('Document', { id: made.id });
   }
 
