@@ -43,11 +43,13 @@ function Evidence({ document: { evidenceIds } }) {
   );
 }
 
-/** What comes next leads: payment on an invoice, the client's answer on an estimate. */
+/** Sign-off comes first on an estimate until it is approved; otherwise payments come first. */
 function Parts({ document }) {
   const wide = useWide();
-  const [Next, Later] =
-    document.kind === 'invoice' ? [PaymentsBlock, SignoffSection] : [SignoffSection, PaymentsBlock];
+  const isPaymentNext = document.kind === 'invoice' || document.settlement.status === 'approved';
+  const [Next, Later] = isPaymentNext
+    ? [PaymentsBlock, SignoffSection]
+    : [SignoffSection, PaymentsBlock];
   return (
     <Stack row={wide} gap="xl" align="stretch">
       <Stack gap="xl" style={wide && styles.major}>

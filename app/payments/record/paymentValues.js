@@ -79,12 +79,19 @@ function modeOf({ account, entry, parts }) {
   return unadjusted ? 'own' : 'manual';
 }
 
+/** Returns the cents to prefill: the corrected entry's amount, an estimate's deposit due, or null. */
+function getInitialAmount({ account, entry, parts }) {
+  if (entry) return entry.amount;
+  const [target] = account ? paidBy(account, { parts }) : [];
+  return target?.document.kind === 'estimate' && target.depositDue > 0 ? target.depositDue : null;
+}
+
 export function initialValues(start, format, today) {
   const { account, entry, parts, photo } = start;
   const detail = entry?.detail ?? {};
   return {
     clientId: account?.clientId ?? null,
-    amount: format.amountText(entry?.amount),
+    amount: format.amountText(getInitialAmount(start)),
     method: entry?.method ?? lastMethod(account),
     tendered: format.amountText(detail.tendered),
     reference: entry?.reference ?? '',
