@@ -11,6 +11,7 @@ import {
 } from '../../components/ui';
 import { MOST_COUNTED, checkRoomForProject } from '../../src/features/projects/api';
 import { useProjectCount, useProjectPages } from '../../src/features/projects/queries';
+import { useLastSync } from '../../src/features/sync/queries';
 import { t } from '../../src/i18n';
 import { useAccess, useStore } from '../../src/shared/query/storeContext';
 import { projectPill, statusChoices } from './projectStatus';
@@ -19,7 +20,9 @@ const FILTERS = [{ value: 'open', label: t('common.all') }, ...statusChoices];
 
 export default function ProjectListScreen({ navigation }) {
   const store = useStore();
-  const manages = useAccess().can('manageProjects');
+  const access = useAccess();
+  const manages = access.can('manageProjects');
+  const isAwaitingFirstSync = useLastSync() === null && access.syncs;
   const [status, setStatus] = useState('open');
   const [search, setSearch] = useState('');
   // The All filter omits archived projects, except from search results.
@@ -59,17 +62,23 @@ export default function ProjectListScreen({ navigation }) {
       )}
     </>
   );
-  const empty = total
+  const noProjects = isAwaitingFirstSync
     ? {
-        icon: 'filter',
-        title: t(status === 'open' ? 'projects.allArchived' : 'projects.emptyStatus'),
+        icon: 'download-cloud',
+        title: t('projects.firstSync'),
+        message: t('projects.firstSyncHint'),
       }
     : {
         icon: 'home',
         title: t('projects.empty'),
         message: t(manages ? 'projects.emptyHint' : 'projects.emptyForWorker'),
-        action: create,
       };
+  const empty = total
+    ? {
+        icon: 'filter',
+        title: t(status === 'open' ? 'projects.allArchived' : 'projects.emptyStatus'),
+      }
+    : { ...noProjects, action: create };
 
   return (
     <Screen

@@ -20,6 +20,8 @@ export const projects = {
   emptyHint: 'A project holds the photos, tasks and invoices of one job.',
   emptyForWorker: 'Projects appear here when an admin assigns you to them.',
   emptyStatus: 'No projects with this status',
+  firstSync: 'Getting your projects',
+  firstSyncHint: 'They appear here once this device has synced, which needs a connection.',
   allArchived: 'All of your projects are archived',
   saved: 'Project saved',
   archive: 'Archive project',

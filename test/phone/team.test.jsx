@@ -139,7 +139,7 @@ test('an invitation’s link leads past Create Workspace to a worker’s project
   await type('Your name', 'Sam Ortiz');
   await press('Join workspace');
 
-  await see(/when an admin assigns you/);
+  await see('Getting your projects');
   expect(screen.queryByRole('tab', { name: 'Money' })).toBeNull();
 });
 
