@@ -4,6 +4,7 @@ import { useSession } from '../../providers/SessionProvider';
 import { t } from '../../src/i18n';
 import { useAccess } from '../../src/shared/query/storeContext';
 import MembershipRows from '../team/MembershipRows';
+import NameRow from './NameRow';
 
 export default function AccountScreen({ navigation }) {
   const { user, signOut } = useSession();
@@ -12,7 +13,7 @@ export default function AccountScreen({ navigation }) {
     <Screen title={t('account.title')}>
       {!user && <Notice icon="cloud-off" message={t('account.deviceOnly')} />}
       <Card>
-        <ValueRow label={t('account.name')} value={access.name} />
+        <NameRow />
         <ValueRow label={t('auth.email')} value={user?.email} />
         <ValueRow label={t('account.workspace')} value={access.workspaceName} />
         <ValueRow label={t('account.role')} value={t(`account.roles.${access.role}`)} />

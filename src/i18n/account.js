@@ -3,6 +3,9 @@ export const account = {
   notBackedUp:
     'Your work is on this device only and is not backed up. Professional syncs it to the cloud.',
   name: 'Name',
+  addName: 'Add your name',
+  editName: 'Your name',
+  nameHint: 'Admins see it on your photos, tasks and log entries.',
   role: 'Role',
   roles: { admin: 'Admin', field: 'Field worker' },
   workspace: 'Workspace',

@@ -73,6 +73,7 @@ export const activity = {
       invited: 'invited %{label}',
       revoked: 'revoked the invitation for %{label}',
       joined: 'joined the workspace',
+      renamed: 'changed name from %{label}',
       left: 'left the workspace',
       removed: 'removed %{label}',
       made_admin: 'made %{label} an admin',

@@ -1,4 +1,4 @@
--- Changing a member's role, and the three ways a membership ends: revoked, removed, left.
+-- Changing a member's role or name, and the three ways a membership ends: revoked, removed, left.
 
 -- Called after a change, under the lock: the refusal undoes one that left no admin.
 create function private.keep_an_admin(p_workspace_id uuid) returns void
@@ -77,6 +77,24 @@ begin
   return private.members_json(p_member_id);
 end $$;
 
+create function public.set_own_name(p_workspace_id uuid, p_name text)
+returns jsonb language plpgsql security definer set search_path = '' as $$
+declare
+  new_name text := nullif(trim(p_name), '');
+  member public.members;
+begin
+  perform private.require_member(p_workspace_id);
+  perform private.lock_workspace(p_workspace_id);
+  member := private.require_member(p_workspace_id);
+  if new_name is null then raise exception 'Enter your name.' using errcode = 'PT400'; end if;
+  if new_name is distinct from member.name then
+    update public.members set name = new_name, edited_at = now() where id = member.id;
+    -- `member` still holds the previous name, which becomes the activity entry's label.
+    perform private.log_member(member.id, 'renamed', member);
+  end if;
+  return private.members_json(member.id);
+end $$;
+
 -- What leaving means for an active member. For the last admin it is 'handOver' or, with nobody to
 -- hand over to, 'close'.
 create function private.departure_of(p_member public.members) returns text
@@ -124,9 +142,9 @@ end $$;
 revoke all on function
   private.keep_an_admin, private.end_membership, private.change_role, private.departure_of,
   public.read_member, public.revoke_invitation, public.remove_member, public.set_member_role,
-  public.list_departures, public.leave_workspace
+  public.list_departures, public.leave_workspace, public.set_own_name
 from public, anon, authenticated;
 grant execute on function
   public.read_member, public.revoke_invitation, public.remove_member, public.set_member_role,
-  public.list_departures, public.leave_workspace
+  public.list_departures, public.leave_workspace, public.set_own_name
 to authenticated;

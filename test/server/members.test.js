@@ -1,9 +1,11 @@
+import { listActivity } from '../../src/features/activity/api';
 import { saveProject } from '../../src/features/projects/api';
 import {
   listMembers,
   readSeats,
   refreshMember,
   removeMember,
+  setOwnName,
   setRole,
 } from '../../src/features/team/api';
 import { setAssignments } from '../../src/features/team/assignments';
@@ -202,4 +204,17 @@ test('after a downgrade the later member is read-only, is told why, and can be r
   expect((await listMembers(owner.store)).map(({ readOnly }) => readOnly)).toEqual([0, 1]);
   await removeMember(owner.store, store.memberId);
   expect(await readSeats(owner.store)).toMatchObject({ used: 1, total: 1 });
+});
+
+test('a worker’s new name syncs to the admin, and the log keeps the previous one', async () => {
+  const owner = await newOwner();
+  const worker = await newWorker(owner, { name: 'lee prak' });
+
+  await setOwnName(worker.store, 'Lee Park');
+  await syncOnce(owner.store);
+
+  expect((await readAccess(worker.store)).name).toBe('Lee Park');
+  expect(
+    await listActivity(owner.store, { memberId: worker.store.memberId, limit: 1 }),
+  ).toMatchObject([{ action: 'renamed', actorName: 'Lee Park', label: 'lee prak' }]);
 });

@@ -90,3 +90,14 @@ export const removeMember = (store, id) =>
 
 export const setRole = (store, id, role) =>
   callForMembers(store, 'set_member_role', { p_member_id: id, p_role: role });
+
+/** Renames the signed-in member. A device-only workspace has no server row to update. */
+export async function setOwnName(store, name) {
+  if (store.membership.userId) {
+    await callForMembers(store, 'set_own_name', { p_name: name });
+    return;
+  }
+  await store.transaction((tx) =>
+    tx.run('update {members} set name = ? where id = ?', [name, tx.memberId]),
+  );
+}

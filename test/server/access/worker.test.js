@@ -89,7 +89,11 @@ test('no RPC, function, bucket or direct write gives a worker more, or changes a
   const { supabase } = worker;
   const before = await snapshotOf(company.workspaceId);
 
-  const answers = await callEveryRpc(supabase, company, ['leave_workspace', 'delete_account']);
+  const answers = await callEveryRpc(supabase, company, [
+    'leave_workspace',
+    'delete_account',
+    'set_own_name',
+  ]);
   expect(leaksIn(answers)).toEqual([]);
   expect(Object.keys(answers)).toEqual([
     'list_closed_files',
