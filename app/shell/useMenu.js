@@ -1,4 +1,5 @@
 import { navigationRef, openTab } from '../../components/navigation/navigationRef';
+import { useHasExpenses } from '../../src/features/expenses/queries';
 import { t } from '../../src/i18n';
 import { offerUpgrade } from '../../src/shared/feedback/feedback';
 import { useAccess } from '../../src/shared/query/storeContext';
@@ -14,10 +15,13 @@ function openAboveTabs(name) {
 /** The tabs and menu groups that this member sees, for More and the side rail. */
 export function useMenu() {
   const access = useAccess();
+  // Records saved before a downgrade stay readable, so their locked screen still opens.
+  const hasRecordsByFeature = { expenses: useHasExpenses().data };
 
   const entryOf = ({ name, icon, feature }) => {
     const locked = Boolean(feature) && !access.has(feature);
-    const onPress = () => (locked ? offerUpgrade(feature) : openAboveTabs(name));
+    const canOpen = !locked || hasRecordsByFeature[feature];
+    const onPress = () => (canOpen ? openAboveTabs(name) : offerUpgrade(feature));
     return { name, icon, locked, onPress, title: t(`common.menu.${name}`) };
   };
 

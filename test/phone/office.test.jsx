@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { saveClient } from '../../src/features/clients/api';
-import { listExpenses } from '../../src/features/expenses/api';
+import { listExpenses, saveExpense } from '../../src/features/expenses/api';
 import { saveItem } from '../../src/features/inventory/api';
 import { moveStock } from '../../src/features/inventory/moves';
 import { listProjects, saveProject } from '../../src/features/projects/api';
+import { setLocalPlan } from '../support/device';
 import { launchApp, press, type } from './support/app';
 
 jest.mock('expo-haptics', () => ({
@@ -113,4 +114,32 @@ test('a search under All includes archived projects', async () => {
   await type('Search projects', 'hail');
 
   expect(await screen.findByText('Hail damage')).toBeOnTheScreen();
+});
+
+test('an expense without a project stays readable after a downgrade', async () => {
+  async function prepare(store) {
+    await saveExpense(store, {
+      category: 'travel',
+      amount: 8640,
+      spentOn: store.today(),
+      vendor: 'Fuel Stop',
+    });
+    await setLocalPlan(store, 'free');
+  }
+  await launchApp({ plan: 'premium', prepare });
+  await press('More', 'tab');
+  await press(/^Expenses/);
+  await press(/Fuel Stop/);
+
+  expect(await screen.findByText(/^Expenses are read-only/)).toBeOnTheScreen();
+});
+
+test('an owner who skipped their name adds it in Account', async () => {
+  await launchApp();
+  await press('More', 'tab');
+  await press('Account');
+  await press(/Add your name/);
+  await save({ Name: ' Sam Ortiz ' });
+
+  expect(await screen.findByText('Sam Ortiz')).toBeOnTheScreen();
 });
