@@ -61,3 +61,16 @@ test('rendering a document again reuses its downscaled photos', async () => {
   expect(extractJpegs(html)).toHaveLength(overBudgetCount);
   expect(renderImageSpy).not.toHaveBeenCalled();
 });
+
+test('the on-screen preview embeds a print copy within the size budget', async () => {
+  const { store, id } = await createInvoice(1);
+  const { html } = await documentPaper(store, id, { onScreen: true });
+  expect(extractJpegs(html)[0].equals(largeJpeg)).toBe(true);
+});
+
+test('the on-screen preview embeds thumbnails when the print copies exceed the budget', async () => {
+  const { store, id } = await createInvoice(overBudgetCount);
+  const { html } = await documentPaper(store, id, { onScreen: true });
+  const images = await Promise.all(extractJpegs(html).map((jpeg) => sharp(jpeg).metadata()));
+  expect(images.map(({ width }) => width)).toEqual(Array(overBudgetCount).fill(400));
+});

@@ -1,5 +1,4 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { renderImage } from '../../../lib/skia';
 import { useLocalPages, useLocalQuery } from '../../shared/query/hooks';
 import { useStore } from '../../shared/query/storeContext';
 import { documentPaper } from '../paper/api';
@@ -21,7 +20,7 @@ export const useDocument = (id) => useLocalQuery('document', id, readDocument);
 
 export const usePreview = (id) =>
   useLocalQuery('documentPreview', id, (store) =>
-    documentPaper(store, id, { preview: true, renderImage }),
+    documentPaper(store, id, { preview: true, onScreen: true }),
   );
 
 export const useRoomRefusal = (kind) => useLocalQuery('documentRoom', kind, roomRefusal).data;

@@ -22,7 +22,7 @@ const asGoingOut = ({ pendingLateFee, ...settlement }) => ({
 });
 
 /** All that `renderDocument` takes but the look, with images inlined; null if there is no such document. */
-async function readContent(store, documentId, { preview, maxPhotos, renderImage }) {
+async function readContent(store, documentId, { preview, maxPhotos, ...imageOptions }) {
   const settlement = await readSettlement(store, documentId);
   if (!settlement) return null;
   const { document, signoff } = settlement;
@@ -35,7 +35,7 @@ async function readContent(store, documentId, { preview, maxPhotos, renderImage 
     images: {
       signature: await readDataUriById(store, document.signatureFileId),
       signoff: await readDataUriById(store, signoff?.signatureFileId),
-      photos: await readPrintCopies(store, evidence, renderImage),
+      photos: await readPrintCopies(store, evidence, imageOptions),
     },
   };
 }
@@ -70,10 +70,11 @@ async function warningOf(store, { settlement: { document, signoff }, images }, l
  * An invoice or estimate as `{ html, name, paper, warning }`, for `HtmlPage` and `sharePdf`; null if
  * there is no such document. `warning` says which of its images have not arrived, or is null.
  * It also has the `lateFee` that it prints, which in a `preview` is what sending it today would add.
- * `renderImage`, from lib/skia.js, is required only if the photos exceed `PHOTO_BUDGET_BYTES`.
+ * `renderImage`, from lib/skia.js, is required only if the photos exceed `PHOTO_BUDGET_BYTES`
+ * and `onScreen` is not set; see `readPrintCopies`.
  */
-export async function documentPaper(store, documentId, { preview, renderImage } = {}) {
-  const content = await readContent(store, documentId, { preview, renderImage });
+export async function documentPaper(store, documentId, { preview, renderImage, onScreen } = {}) {
+  const content = await readContent(store, documentId, { preview, renderImage, onScreen });
   if (!content) return null;
   const look = await lookWithImages(store, await readKeptLook(store, documentId));
   return {

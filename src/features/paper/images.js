@@ -1,6 +1,5 @@
 // Images are embedded as data URIs, because the iOS print renderer cannot load file URLs.
 import { once } from '../../../lib/once';
-import { fileOf } from '../../shared/media/localFiles';
 import { dataUriOf, localPathOf } from '../../shared/media/openFile';
 
 /** The total size of a document's photos. As base64 it leaves 3 MB of `MAX_HTML_BYTES` for the rest. */
@@ -46,8 +45,7 @@ async function downscaleJpeg(renderImage, image, maxBytes) {
   return `data:image/jpeg;base64,${encodeBase64(output.bytes)}`;
 }
 
-// Holds one document's downscaled photos. Its preview reloads on every upload and sync, and sharing
-// reads the same photos again.
+// Holds one document's downscaled photos, so that sharing it again does not repeat the work.
 let resizeCache = { sizeRatio: null, loaders: new Map() };
 
 /** Returns a print copy as a data URI of at most `sizeRatio` times its size. */
@@ -65,15 +63,26 @@ async function readDownscaled(store, renderImage, file, sizeRatio) {
   return loaders.get(path)();
 }
 
+/** Returns the `files` rows with these ids, in order. Null ids are skipped. */
+const listFiles = (store, ids) =>
+  store.all(
+    'select f.* from json_each(?) ids cross join {files} f on f.id = ids.value order by ids.key',
+    [JSON.stringify(ids)],
+  );
+
 /**
  * Returns the print copies of `evidence` as `{ [evidenceId]: { src } }`. If their total size exceeds
  * `PHOTO_BUDGET_BYTES`, each is downscaled by the same ratio with `renderImage` from lib/skia.js.
+ * That takes seconds, so with `onScreen` the stored thumbnails are returned instead.
  */
-export async function readPrintCopies(store, evidence, renderImage) {
-  const rows = await Promise.all(evidence.map(({ id }) => fileOf(store, id, 'print')));
-  const files = rows.filter(Boolean);
-  const totalBytes = files.reduce((sum, file) => sum + file.bytes, 0);
+export async function readPrintCopies(store, evidence, { renderImage, onScreen }) {
+  const printIds = evidence.map(({ printId }) => printId);
+  const thumbnailIds = evidence.map(({ thumbId }) => thumbId);
+  const printFiles = await listFiles(store, printIds);
+  const totalBytes = printFiles.reduce((sum, file) => sum + file.bytes, 0);
   const sizeRatio = PHOTO_BUDGET_BYTES / totalBytes;
+  const isOverBudget = sizeRatio < 1;
+  const files = isOverBudget && onScreen ? await listFiles(store, thumbnailIds) : printFiles;
   const photos = Object.fromEntries(evidence.map(({ id }) => [id, { src: null }]));
 
   let consecutiveFailures = 0;
@@ -81,7 +90,7 @@ export async function readPrintCopies(store, evidence, renderImage) {
     // On a weak signal each download fails only at its timeout, so stop after one failed batch.
     if (!file.localPath && consecutiveFailures >= BATCH_SIZE) return;
     const src =
-      sizeRatio < 1
+      isOverBudget && !onScreen
         ? await readDownscaled(store, renderImage, file, sizeRatio).catch(nullIfNotArrived)
         : await readDataUri(store, file);
     photos[file.ownerId] = { src };
