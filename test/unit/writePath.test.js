@@ -75,3 +75,12 @@ test('a migration adds what the declarations gained and runs its step once', asy
   expect(await store.get('clients', id)).toMatchObject({ name: 'Dana', phone: '1' });
   await expect(migrateTo([])).rejects.toThrow(/newer version/);
 });
+
+test('a queued read does not run after its signal is aborted', async () => {
+  const store = await localStore();
+  const controller = new AbortController();
+  const result = store.trackReads(new Set(), controller.signal).all('select * from {clients}');
+  controller.abort();
+
+  await expect(result).rejects.toThrow('aborted while it was queued');
+});

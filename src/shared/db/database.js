@@ -50,9 +50,17 @@ async function openDatabase(sqlite) {
     }
   }
 
+  const enqueueUnlessAborted = (signal) => (job) =>
+    enqueue(() => {
+      if (signal.aborted) throw new Error('The query was aborted while it was queued');
+      return job();
+    });
+
   await sqlite.exec(SETUP);
   return {
     ...queriesOn(sqlite, enqueue),
+    /** The same queries, which reject without running once `signal` is aborted. */
+    bindAbortSignal: (signal) => queriesOn(sqlite, enqueueUnlessAborted(signal)),
     transaction: (work) => enqueue(() => atomically(work)),
     close: () => enqueue(() => sqlite.close()),
   };

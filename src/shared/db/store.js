@@ -32,8 +32,8 @@ export async function openStore(device, membership) {
     return result;
   }
 
-  function view(seen) {
-    const { all, first, rows, get, getValue } = scoped(db, membership, seen);
+  function view(seen, queries = db) {
+    const { all, first, rows, get, getValue } = scoped(queries, membership, seen);
     return {
       ...context,
       all,
@@ -53,8 +53,11 @@ export async function openStore(device, membership) {
         return () => listeners.delete(listener);
       },
 
-      /** The same store, adding the name of each table that it reads to the set `read`. */
-      noting: (read) => view({ read }),
+      /**
+       * The same store for one run of a query. It adds each table that it reads to the set
+       * `tableNames`, and drops its queued reads once `signal` is aborted.
+       */
+      trackReads: (tableNames, signal) => view({ read: tableNames }, db.bindAbortSignal(signal)),
     };
   }
 

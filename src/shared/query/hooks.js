@@ -12,7 +12,7 @@ export function useLocalQuery(name, params, read, options) {
   const store = useStore();
   return useQuery({
     queryKey: keys.local(store, name, params),
-    queryFn: () => read(store.noting(tablesReadBy(name)), params),
+    queryFn: ({ signal }) => read(store.trackReads(tablesReadBy(name), signal), params),
     ...options,
   });
 }
@@ -22,8 +22,8 @@ export function useLocalPages(name, params, read, { limit = ROWS_PER_PAGE, ...op
   const store = useStore();
   return useInfiniteQuery({
     queryKey: keys.local(store, name, params),
-    queryFn: ({ pageParam }) =>
-      read(store.noting(tablesReadBy(name)), { ...params, limit, offset: pageParam }),
+    queryFn: ({ pageParam, signal }) =>
+      read(store.trackReads(tablesReadBy(name), signal), { ...params, limit, offset: pageParam }),
     initialPageParam: 0,
     getNextPageParam: (page, _, offset) => (page.length < limit ? undefined : offset + limit),
     placeholderData: keepPreviousData,
