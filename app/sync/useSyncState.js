@@ -43,6 +43,8 @@ export function useSyncState() {
   };
   const state = getSyncState({ ...sync, syncs, lastSync, counts });
   const [tone, icon] = LOOKS[state];
-  const title = t(`sync.state.${state}`, { percent: Math.round(sync.progress * 100) });
+  // After the last page of a pull, `settleDeferred` can take as long as the download did.
+  const titleKey = state === 'loading' && sync.progress === 1 ? 'calculating' : state;
+  const title = t(`sync.state.${titleKey}`, { percent: Math.round(sync.progress * 100) });
   return { ...sync, state, title, tone, icon, counts, lastSync };
 }

@@ -11,6 +11,7 @@ export const sync = {
     synced: 'Up to date',
     connecting: 'Loading your workspace',
     loading: 'Loading your workspace, %{percent}%',
+    calculating: 'Adding up your balances',
     waiting: 'Waiting to sync',
     offline: 'Offline',
     unreachable: 'Can’t reach the server',
