@@ -13,22 +13,14 @@ const GROUPS = new Map([
   ['open', `(+status = 'draft' or +${WITH_CLIENT}) and ${UNSIGNED}`],
 ]);
 
-/** Each word must be in the document's number, its client or its project. */
-function byWords(search) {
-  const { params: words } = searchCondition(search, 'searchText');
-  return words.map((word) => [
-    `(instr(searchText, ?) or +clientId in (select id from {clients} where instr(searchText, ?))
-      or +projectId in (select id from {projects} where instr(searchText, ?)))`,
-    word,
-    word,
-    word,
-  ]);
-}
-
 function matching(reader, { kind, status, due, search, projectId, clientId }) {
   const byDueDate = Boolean(due) || status === 'overdue';
   // A plus keeps SQLite off that column's indexes, here in favor of the project's or the client's.
   const kindIs = projectId || clientId ? '+kind = ?' : 'kind = ?';
+  const words = searchCondition(search, 'searchText', {
+    clientId: 'clients',
+    projectId: 'projects',
+  });
   const conditions = [
     [LISTED],
     (kind || byDueDate) && [kindIs, kind ?? 'invoice'],
@@ -37,7 +29,7 @@ function matching(reader, { kind, status, due, search, projectId, clientId }) {
     status && (GROUPS.has(status) ? [GROUPS.get(status)] : ['status = ?', status]),
     status === 'overdue' && ['dueDate < ?', reader.today()],
     due && ['dueDate between ? and ?', ...due],
-    ...byWords(search),
+    [words.sql, ...words.params],
   ].filter(Boolean);
   return {
     sql: `select rowid from {documents} d where ${conditions.map(([sql]) => sql).join(' and ')}`,
@@ -68,7 +60,8 @@ export function listDocuments(reader, { limit, offset = 0, ...filter }) {
 
 /** How many documents match, up to one more than `MOST_COUNTED`. */
 export async function countDocuments(reader, filter) {
-  const { sql, params } = matching(reader, filter);
-  const counting = `select count(*) as count from (${sql} limit ${MOST_COUNTED + 1})`;
+  const { sql, params, order } = matching(reader, filter);
+  // The ordering makes SQLite choose the list's index, which covers the searched columns.
+  const counting = `select count(*) as count from (${sql} order by ${order} limit ${MOST_COUNTED + 1})`;
   return (await reader.first(counting, params)).count;
 }

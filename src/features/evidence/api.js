@@ -2,6 +2,7 @@ import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
 import { readAccess } from '../../shared/access/access';
 import { readOnlyRefusal } from '../../shared/access/planLimits';
+import { HAS_EVIDENCE } from '../../shared/db/tables/documents';
 import { fileOf } from '../../shared/media/localFiles';
 import { localPathOf } from '../../shared/media/openFile';
 
@@ -129,9 +130,9 @@ export async function checkRemovable(reader, ids) {
   const wanted = JSON.stringify(ids);
   const holders = await reader.all(
     `select coalesce(number, provisionalNumber) as number from {documents} where id in (
-       select d.id from {documents} d, json_each(d.evidenceIds) held
-       where held.value in (select value from json_each(?))
-         and exists (select 1 from {document_events} where documentId = d.id and kind = 'sent')
+       select documentId from {document_events} where kind = 'sent' and documentId in (
+         select d.id from {documents} d, json_each(d.evidenceIds) held
+         where ${HAS_EVIDENCE} and held.value in (select value from json_each(?)))
        union
        select s.documentId from {signoffs} s, json_each(s.content, '$.evidenceIds') held
        where held.value in (select value from json_each(?))

@@ -4,8 +4,6 @@ import { PAYMENT_METHODS } from '#invoicing/ledger/labels.js';
 import { searchCondition } from '../../shared/db/search';
 import { daysOfPeriod } from './periods';
 
-const FROM = 'from {ledger} l left join {clients} c on c.id = l.clientId';
-
 /** Amounts are searched as they are stored, so "$1,024.10" finds 1024.10. */
 const withPlainAmounts = (search, locale) =>
   search.replace(
@@ -14,11 +12,9 @@ const withPlainAmounts = (search, locale) =>
   );
 
 function conditionOf(reader, { search = '', period, method, flagged }) {
-  const match = searchCondition(
-    withPlainAmounts(search, reader.locale),
-    'l.searchText',
-    'c.searchText',
-  );
+  const match = searchCondition(withPlainAmounts(search, reader.locale), 'l.searchText', {
+    'l.clientId': 'clients',
+  });
   const conditions = [
     match.sql,
     'l.day between ? and ?',
@@ -39,7 +35,8 @@ export function listLedger(reader, { limit = -1, offset = 0, ...filter }) {
     `select l.id, l.day, l.createdAt, l.method, l.amount, l.cash, l.state, l.flag, l.numbers,
        p.kind, p.reason, p.reference, p.detail, p.note, c.name as clientName,
        (select coalesce(name, email) from {members} where id = p.createdBy) as author
-     ${FROM} cross join {payments} p on p.id = l.id
+     from {ledger} l left join {clients} c on c.id = l.clientId
+     cross join {payments} p on p.id = l.id
      where ${sql} order by l.day desc, l.createdAt desc limit ? offset ?`,
     [...params, limit, offset],
   );
@@ -61,7 +58,7 @@ export function readLedgerTotals(reader, { method, ...filter }) {
     (name) => `coalesce(sum(l.cash) filter (where l.method = '${name}'), 0) as "${name}"`,
   );
   return reader.first(
-    `select coalesce(sum(l.cash), 0) as received, ${sums} ${FROM} where ${sql}`,
+    `select coalesce(sum(l.cash), 0) as received, ${sums} from {ledger} l where ${sql}`,
     params,
   );
 }

@@ -15,7 +15,7 @@ const FROM =
 
 /** `status` is one status, 'open' for all but the archived, or left out for every project. */
 function conditionOf({ search, status, clientId }) {
-  const { sql, params } = searchCondition(search, 'p.searchText', 'c.searchText');
+  const { sql, params } = searchCondition(search, 'p.searchText', { 'p.clientId': 'clients' });
   const byStatus = status === 'open' ? ['p.status != ?', 'archived'] : ['p.status = ?', status];
   const more = [byStatus, ['p.clientId = ?', clientId]].filter(([, value]) => value);
   return {

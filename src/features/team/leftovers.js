@@ -9,7 +9,7 @@ async function listUnsentCaptures(store) {
        json_object('path', f.localPath, 'mime', f.mime) as original,
        (select json_object('path', localPath, 'mime', mime) ${LOCAL_FILE} and variant = 'stamped') as stamped,
        coalesce((select id ${LOCAL_FILE} and variant = 'thumb'), iif(e.type = 'photo', f.id, null)) as previewFileId
-     from {evidence} e join {files} f on f.ownerId = e.id and f.variant = 'original'
+     from {files} f cross join {evidence} e on f.ownerId = e.id and f.variant = 'original'
      where e.deletedAt is null and ${UNSENT} order by e.capturedAt`,
   );
   return rows.map((row) => ({

@@ -3,6 +3,7 @@ const SETUP = `
   pragma synchronous = full;
   pragma secure_delete = on;
   pragma temp_store = memory;
+  pragma cache_size = -16000; -- In KiB. Holds the index that a search scans at 500,000 rows.
   create table if not exists device_values (name text primary key, value text not null);
   create table if not exists memberships (
     key integer primary key autoincrement,

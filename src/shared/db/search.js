@@ -11,17 +11,26 @@ export const foldText = (text) =>
     .toLowerCase()
     .replace(/[łøđß]/g, (letter) => PLAIN[letter]);
 
-/** A condition that holds when every typed word is found in one of the `searchText` columns. */
-export function searchCondition(typed, ...columns) {
+/**
+ * Returns a condition that holds when every word of `typed` is in `column` or in the `searchText` of
+ * a referenced row. `references` maps each foreign key column to its table.
+ */
+export function searchCondition(typed, column, references = {}) {
   const words = foldText(typed ?? '')
     .replace(UNHYPHENATED_PREFIX, '$1 ')
     .split(/\s+/)
     .map((word) => word.replace(EDGE_PUNCTUATION, ''))
     .filter(Boolean)
     .slice(0, 12);
-  const anyColumn = `(${columns.map((column) => `instr(${column}, ?)`).join(' or ')})`;
+  // A subquery scans the referenced table once, where a join would do a lookup for every row.
+  const alternatives = [
+    `instr(${column}, ?)`,
+    ...Object.entries(references).map(
+      ([key, table]) => `+${key} in (select id from {${table}} where instr(searchText, ?))`,
+    ),
+  ];
   return {
-    sql: words.map(() => anyColumn).join(' and ') || '1',
-    params: words.flatMap((word) => columns.map(() => word)),
+    sql: words.map(() => `(${alternatives.join(' or ')})`).join(' and ') || '1',
+    params: words.flatMap((word) => alternatives.map(() => word)),
   };
 }

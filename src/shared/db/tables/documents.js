@@ -23,6 +23,7 @@ const number = text(40);
 
 // SQLite uses a partial index only for a query that repeats its condition word for word.
 export const LISTED = 'deletedAt is null and status is not null';
+export const HAS_EVIDENCE = "evidenceIds != '[]'";
 export const WITH_CLIENT = `status in (${OWING_STATUSES.map((status) => `'${status}'`)})`;
 
 export const documentTables = {
@@ -59,9 +60,10 @@ export const documentTables = {
       '(clientId, issueDate, createdAt)',
       '(projectId, issueDate, createdAt)',
       '(sourceEstimateId) where sourceEstimateId is not null',
-      // With the searched columns in it, a search reads no document's lines.
+      `(id, evidenceIds) where ${HAS_EVIDENCE}`,
+      // These two cover the searched columns, so a search reads no document's lines.
       `(kind, issueDate, createdAt, clientId, projectId, searchText) where ${LISTED}`,
-      `(kind, status, issueDate, createdAt) where ${LISTED}`,
+      `(kind, status, issueDate, createdAt, clientId, projectId, searchText) where ${LISTED}`,
       `(kind, issueDate, createdAt) where ${LISTED} and ${WITH_CLIENT}`,
       `(kind, dueDate, createdAt) where ${LISTED} and ${WITH_CLIENT}`,
     ],

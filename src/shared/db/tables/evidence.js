@@ -29,6 +29,6 @@ export const evidenceTables = {
     workerMay: (evidence, _before, memberId) => evidence.createdBy === memberId,
     feature: (evidence, before) => !before && evidence.type === 'video' && 'video',
     label: (evidence) => evidence.type,
-    indexes: ['(projectId, capturedAt)', '(capturedAt)'],
+    indexes: ['(projectId, capturedAt)', '(capturedAt)', '(id) where sha256 is null'],
   },
 };

@@ -119,8 +119,11 @@ export const paymentTables = {
         searchText text not null
       )`,
       'create index if not exists {ledger_client} on {ledger} (clientId)',
-      'create index if not exists {ledger_day} on {ledger} (day, createdAt)',
-      'create index if not exists {ledger_method} on {ledger} (method, day, createdAt)',
+      // These two cover the searched columns, so a search reads only the rows that match.
+      `create index if not exists {ledger_day}
+       on {ledger} (day, createdAt, clientId, searchText, method, cash)`,
+      `create index if not exists {ledger_method}
+       on {ledger} (method, day, createdAt, clientId, searchText)`,
       'create index if not exists {ledger_flag} on {ledger} (day, createdAt) where flag is not null',
     ],
   },
