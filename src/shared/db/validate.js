@@ -2,13 +2,15 @@ import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
 
 // Postgres stores neither NUL nor half of a surrogate pair, and pasted text can hold both.
-const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+// Group 1 is a valid pair, which is kept. Babel's transform of the `u` flag would also match the
+// character before a lone low surrogate.
+const UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 /** `value` with undefined keys dropped and unstorable characters removed, at any depth. */
 export const storable = (value) =>
   JSON.parse(
     JSON.stringify(value, (_, part) =>
-      typeof part === 'string' ? part.replace(UNSTORABLE, '') : part,
+      typeof part === 'string' ? part.replace(UNSTORABLE, '$1') : part,
     ),
   );
 
