@@ -51,6 +51,7 @@ export const common = {
     required: 'This is required.',
     tooLong: 'Use at most %{max} characters; this has %{length}.',
     email: 'Enter an e-mail address, such as name@company.com.',
+    oneEmail: 'Enter only one e-mail address.',
     day: 'Choose a date, with a four-digit year from 1900 to 2099.',
     percent: 'Enter a percentage, such as 8.25.',
     positive: 'Enter a number above zero.',

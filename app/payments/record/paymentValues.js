@@ -1,6 +1,7 @@
 // The payment form's values. Its `mode` says how the amount is shared: 'own' among the documents
 // that the form was opened on, 'oldest' among all open invoices, or 'manual' by the typed `shares`.
 import { z } from 'zod';
+import { normalizeInput } from '#invoicing/input.js';
 import { parseAmount } from '#invoicing/money.js';
 import { locale } from '../../../lib/locale';
 import { lastMethod } from '../../../src/features/payments/record';
@@ -26,8 +27,11 @@ function inView({ tendered, bank, photo, brand, lastFour, shares, ...values }) {
   return { ...values, ...extras, shares: values.mode === 'manual' ? shares : {} };
 }
 
-const readLastFour = (value) =>
-  /^\d{4}$/.test(value) ? { value } : { error: t('payments.error.lastFour') };
+/** Accepts four digits, optionally after a mask as on a receipt: "•••• 4242". */
+function readLastFour(input) {
+  const value = normalizeInput(input).match(/^[\s*•·….x-]*(\d{4})$/i)?.[1];
+  return value ? { value } : { error: t('payments.error.lastFour') };
+}
 
 export const paymentSchema = (correcting) =>
   z.preprocess(

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeInput } from '#invoicing/input.js';
 import { t } from '../../i18n';
 import { rules } from '../../shared/forms/rules';
 
@@ -9,7 +10,7 @@ const newPassword = z
   .max(72, t('auth.error.longPassword'));
 
 const code = rules.typed((text) => {
-  const value = text.normalize('NFKC').replace(/[\s-]/g, '');
+  const value = normalizeInput(text).replace(/[\s-]/g, '');
   return /^\d{6,10}$/.test(value) ? { value } : { error: t('auth.error.codeDigits') };
 });
 

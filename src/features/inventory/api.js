@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { normalizeInput } from '#invoicing/input.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
 import { searchCondition } from '../../shared/db/search';
@@ -50,8 +51,9 @@ export async function listSiteStock(store, { projectId, limit, offset = 0 }) {
   return rows.map(withStock);
 }
 
-export const saveItem = (store, { unitPrice, ...values }) =>
+export const saveItem = (store, { unitPrice, ...fields }) =>
   store.write(async (tx) => {
+    const values = { ...fields, sku: normalizeInput(fields.sku) };
     const match = searchCondition(values.sku, 'searchText');
     const alike = await tx.all(
       `select id, name, sku from {inventory_items} where deletedAt is null and ${match.sql}`,

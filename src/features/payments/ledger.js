@@ -4,11 +4,11 @@ import { PAYMENT_METHODS } from '#invoicing/ledger/labels.js';
 import { searchCondition } from '../../shared/db/search';
 import { daysOfPeriod } from './periods';
 
-/** Amounts are searched as they are stored, so "$1,024.10" finds 1024.10. */
+/** Amounts are searched as they are stored, unsigned, so "$1,024.10" finds 1024.10. */
 const withPlainAmounts = (search, locale) =>
   search.replace(
     /\S+/g,
-    (word) => (/\D/.test(word) && parseDecimal(word, locale, 2).value) || word,
+    (word) => (/\D/.test(word) && parseDecimal(word, locale, 2).value?.replace('-', '')) || word,
   );
 
 function conditionOf(reader, { search = '', period, method, flagged }) {

@@ -1,5 +1,6 @@
 // A code is ten of Crockford's base-32 characters in two groups, such as 7KQ2M-X9D4T. The server
 // makes them; see private.issue_invitation.
+import { normalizeInput } from '#invoicing/input.js';
 import { t } from '../../i18n';
 
 const IN_LINK = /\bjoin\/?\?(?:\S*&)?code=([\w-]+)/i;
@@ -7,7 +8,7 @@ const CODE = /^[0-9A-HJKMNP-TV-Z]{10}$/;
 
 /** Reads a code in any case and spacing, with look-alike letters, or out of a pasted link. */
 export function readCode(input) {
-  const characters = (input.match(IN_LINK)?.[1] ?? input)
+  const characters = normalizeInput(input.match(IN_LINK)?.[1] ?? input)
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')
     .replace(/O/g, '0')

@@ -1,3 +1,5 @@
+import { normalizeInput } from '#invoicing/input.js';
+
 const PLAIN = { ł: 'l', ø: 'o', đ: 'd', ß: 'ss' };
 // Matches the prefix of "inv0004", which is stored as "inv-0004".
 const UNHYPHENATED_PREFIX = /\b(inv|est)#?(?=\d)/g;
@@ -5,7 +7,7 @@ const EDGE_PUNCTUATION = /^[#("“]+|[.,;:)"”]+$/g;
 
 /** Lower case without accents or apostrophes, because SQLite's own matching folds ASCII only. */
 export const foldText = (text) =>
-  text
+  normalizeInput(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'‘’]/g, '')
     .toLowerCase()

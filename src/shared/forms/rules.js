@@ -2,11 +2,13 @@
 import { z } from 'zod';
 import { isDay } from '#invoicing/dates.js';
 import { parseDecimal } from '#invoicing/decimals.js';
+import { normalizeInput } from '#invoicing/input.js';
 import { LIMITS } from '#invoicing/limits.js';
 import { parseAmount } from '#invoicing/money.js';
 import { locale } from '../../../lib/locale';
 import { t } from '../../i18n';
 import { lengthProblem } from '../db/columns';
+import { storable } from '../db/validate';
 import { readEmail } from './email';
 
 /** A rule from `read(text)`, which returns `{ value }` or `{ error }`. */
@@ -15,7 +17,8 @@ function typed(read, { optional = false } = {}) {
     .string()
     .nullish()
     .transform((input, context) => {
-      const trimmed = input?.trim();
+      // Some values go straight to an RPC, without the sanitizing in `store.write`.
+      const trimmed = storable(input ?? '').trim();
       if (!trimmed && optional) return null;
       const { value, error } = trimmed ? read(trimmed) : { error: t('common.field.required') };
       if (!error) return value;
@@ -48,7 +51,9 @@ const decimal = ({
 
 // A rate is never in the thousands, so either mark is its decimal one.
 function readPercent(input) {
-  const bare = input.replace(/\s*[%％]$/, '').replace(',', '.');
+  const bare = normalizeInput(input)
+    .replace(/^[%٪]|[%٪]$/, '')
+    .replace(',', '.');
   if (/[$€£¥₹a-z]/i.test(bare)) return { error: t('common.field.percent') };
   return inRange(parseDecimal(bare, 'en', LIMITS.rateDecimals), { max: 100 });
 }

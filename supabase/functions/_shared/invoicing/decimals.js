@@ -1,6 +1,13 @@
 import Big from 'big.js';
+import { normalizeInput } from './input.js';
 
-const CURRENCY = String.raw`(?:[A-Z]{0,2}[$€£¥₹₽₴₺₪₱₦฿]|usd|cad|aud|nzd|eur|gbp|chf|mxn|sek|dkk|nok|pln|zar|inr|kr\.?|zł|kč)`;
+// An allowlist, because other letters next to a symbol can be a multiplier, as in "12k€".
+const COUNTRY = '(?:us|ca?|au?|nz|mx|hk|sg?|r|uk|gb|cn|jp)';
+const SYMBOL = String.raw`${COUNTRY}?[$€£¥₹₽₴₺₪₱₦฿](?:\s?${COUNTRY})?`;
+const ISO_CODE =
+  'aed|aud|brl|cad|chf|czk|dkk|eur|gbp|hkd|ils|inr|kes|mxn|myr|ngn|nok|nzd|php|pln|ron|sek|sgd|try|usd|zar';
+const ABBREVIATION = String.raw`(?:kr|fr|rs)\.?|zł|kč|ksh|lei|rm?`;
+const CURRENCY = `(?:${SYMBOL}|${ISO_CODE}|${ABBREVIATION})(?![a-z])`;
 const AT_EDGES = new RegExp(String.raw`^([-+]?)\s*${CURRENCY}\s*|\s*${CURRENCY}$`, 'gi');
 const THOUSANDS = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
 // "1,5000" and "2500,000" are more likely thousands with the mark out of place than 1.50 and 2,500.
@@ -34,26 +41,33 @@ function decimalMarkIn(digits, locale, maxDecimals) {
  * Returns `{ value }`, a plain decimal string, or `{ error }`, a sentence that names the cause.
  */
 export function parseDecimal(text, locale, maxDecimals) {
-  const typed = String(text ?? '')
-    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
+  // U+066B and U+066C are the Arabic decimal and group separators.
+  const typed = normalizeInput(String(text ?? ''))
     .replace(/\u066b/g, '.')
-    .replace(/[\u2212\u2013]/g, '-')
-    .trim();
+    .replace(/[\u066c‘’]/g, "'");
   if (!typed) return { error: 'Enter a number.' };
 
+  if (/\d\s*[\t\r\n]\s*\d/.test(typed)) return { error: 'Enter only one number.' };
   if (typed.includes('%')) return { error: 'Enter an amount, not a percentage.' };
-  if (/\d\/\d|[¼½¾]/.test(typed)) return { error: 'Write a fraction as a decimal, such as 1.5.' };
+  if (/\d[/⁄]\d|[¼-¾⅐-⅞]/.test(typed))
+    return { error: 'Write a fraction as a decimal, such as 1.5.' };
 
-  const bare = typed.replace(/^(\D*)\((.*)\)$/, '-$1$2').replace(AT_EDGES, '$1');
-  const [, sign, digits] = bare.match(/^([-+]?)\s*([\d.,'’\s]+)$/) ?? [];
-  if (!/\d/.test(digits ?? '')) return { error: 'Use digits only, such as 1250.50.' };
+  const bare = typed
+    .replace(/^(\D*)\((.*)\)$/, '-$1$2')
+    .replace(AT_EDGES, '$1')
+    // "120,-" and "120/-" denote an amount without cents.
+    .replace(/(?:([.,])|\/)-{1,2}$/, '$1');
+  const [, sign, digits] = bare.match(/^([-+]?)\s*([\d.,'\s]+)$/) ?? [];
+  if (!/\d/.test(digits ?? '')) {
+    return { error: `Use digits only, such as ${maxDecimals ? '1250.50' : '30'}.` };
+  }
 
   const mark = decimalMarkIn(digits, locale, maxDecimals);
   if (mark === undefined) {
     const [before, after] = digits.split(/[.,]/);
-    const small = `${before}${marksOf(locale).decimal}${after.slice(0, maxDecimals)}`;
+    const small = maxDecimals
+      ? `${before}${marksOf(locale).decimal}${after.slice(0, maxDecimals)}`
+      : before;
     return { error: `${digits} is ambiguous. Type ${before}${after} or ${small}.` };
   }
 

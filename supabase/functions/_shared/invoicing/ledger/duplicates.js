@@ -1,6 +1,8 @@
+import { normalizeInput } from '../input.js';
+
 /** "#0042", "no. 42" and "42" are one check. */
 const checkNumberOf = (reference) =>
-  reference
+  normalizeInput(reference)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s#.:-]/g, '')

@@ -1,5 +1,6 @@
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
+import { normalizeInput } from '../input.js';
 
 extend([a11y]);
 
@@ -17,9 +18,9 @@ const reads = (text, ground) => colord(text).contrast(ground) >= MIN_CONTRAST;
 
 /** A hex color as people type it (`1a73e8`, `#1A73E8`, `#17e`) as `#RRGGBB`; null if it is not one. */
 export function readColor(text) {
-  const digits = String(text ?? '')
-    .normalize('NFKC')
-    .match(/^\s*(?:#+|0x)?\s*([\da-f]{3}|[\da-f]{6})\s*;?\s*$/i)?.[1];
+  const digits = normalizeInput(String(text ?? '')).match(
+    /^\s*(?:#+|0x)?\s*([\da-f]{3}|[\da-f]{6})\s*;?\s*$/i,
+  )?.[1];
   return digits ? hexOf(colord(`#${digits}`)) : null;
 }
 
