@@ -42,20 +42,28 @@ function activityTable(account, { opening, lines }, from, { money, day }) {
   });
 }
 
-function openTable(account, { money, day }) {
-  const owing = openInvoices(account).filter((settlement) => settlement.owing);
+function openTable(account, endDate, { money, day }) {
+  const owing = openInvoices(account).filter(
+    (settlement) => settlement.owing && settlement.document.issueDate <= endDate,
+  );
   if (!owing.length) return null;
+  const titlesByField = {
+    total: t('payments.receipt.total'),
+    paid: word('paid'),
+    ...(owing.some((settlement) => settlement.writtenOff) && { writtenOff: word('writtenOff') }),
+    balance: t('payments.receipt.balance'),
+  };
   return table({
     title: word('open'),
     columns: [
       { title: t('payments.invoice'), wide: true },
       { title: word('due') },
-      ...[t('payments.receipt.total'), word('paid'), t('payments.receipt.balance')].map(figures),
+      ...Object.values(titlesByField).map(figures),
     ],
     rows: owing.map((settlement) => [
       detailed(settlement.number, settlement.overdue && word('overdue')),
       day(settlement.dueDate),
-      ...[settlement.total, settlement.paid, settlement.balance].map((cents) => money(cents)),
+      ...Object.keys(titlesByField).map((field) => money(settlement[field])),
     ]),
   });
 }
@@ -103,7 +111,7 @@ export async function statementPaper(store, { clientId, period = 'all' }) {
       ],
       passage(word('howToPay'), due > 0 && look.paymentInstructions),
     ),
-    current && openTable(account, formats),
+    current && openTable(account, end, formats),
   ];
   return paperOf({ look, title: `${word('for')} ${client.name} ${to}`, body });
 }

@@ -6,6 +6,7 @@ import {
   listLedger,
   readLedgerTotals,
   reversePayment,
+  writeOff,
 } from '../../../src/features/payments/api';
 import { ledgerCsv } from '../../../src/features/payments/csv';
 import { receiptPaper } from '../../../src/features/payments/receipt';
@@ -102,6 +103,20 @@ test('a deposit on an estimate does not lower what a statement asks for', async 
   const { html } = await statementPaper(books.store, { clientId: books.clientId });
   expect(html).toMatch(/on estimates<\/dt><dd>\$600\.00.*Balance due<\/dt><dd>\$1,000\.00/s);
   expect((await books.account()).owed).toBe(100000);
+});
+
+test('an open invoice on a statement shows its partial write-off', async () => {
+  const { store, clientId, invoice } = await openBooks();
+  await writeOff(store, { documentId: await invoice('1000'), amount: 10000 });
+  const { html } = await statementPaper(store, { clientId });
+  expect(html).toMatch(/Open invoices.*Written off.*\$1,000\.00.*\$100\.00.*\$900\.00/s);
+});
+
+test('a statement omits an invoice that is dated after its period', async () => {
+  const { store, clientId, invoice } = await openBooks();
+  await invoice('700', { issueDate: '2027-04-01' });
+  const { html } = await statementPaper(store, { clientId, period: 'month' });
+  expect(html).not.toContain('INV-0001');
 });
 
 test('papers print what users typed as text, and a bounced check’s receipt says so', async () => {
