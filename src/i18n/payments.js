@@ -215,6 +215,8 @@ export const payments = {
     future: 'The date cannot be in the future.',
     beforePayment: 'This cannot be earlier than the payment.',
     beforeCredit: 'The client did not have this much credit on that date.',
+    movesRefund:
+      'Some of this payment was refunded from %{number}. Remove that refund before moving the payment.',
     cardNumber: 'This looks like a full card number. Keep only the last four digits.',
     lastFour: 'Enter only the last four digits.',
     tendered: 'This is less than the amount.',

@@ -108,6 +108,18 @@ function restoreEstimateIds(parts, originalEntry, { settlements }) {
   });
 }
 
+/** Refuses corrected `parts` that put less on a document than `entry.refunds` took from it. */
+function checkRefundsCovered(account, entry, parts) {
+  const refundParts = entry.refunds.flatMap((refund) => refund.parts);
+  for (const settlement of paidBy(account, { parts: refundParts })) {
+    const isOnDocument = (part) => holderOf(account, part.documentId) === settlement;
+    const refundedAmount = sumOf(refundParts.filter(isOnDocument), 'amount');
+    if (sumOf(parts.filter(isOnDocument), 'amount') < refundedAmount) {
+      throw new Refusal(t('payments.error.movesRefund', { number: settlement.number }));
+    }
+  }
+}
+
 /** Reverses a mistaken payment and enters it again with `changes`. `why` is kept as the reason. */
 export const correctPayment = (store, id, { why, ...changes }) =>
   store.write(async (tx) => {
@@ -123,7 +135,9 @@ export const correctPayment = (store, id, { why, ...changes }) =>
     }
     const targetId = await appendReversal(tx, account, entry, { reason: 'mistake', note: why });
     const before = without(account, entry);
-    const allocation = values.parts ?? spread(values.amount, paidBy(before, entry));
-    const parts = restoreEstimateIds(allocation, entry, account);
+    const defaultParts =
+      values.amount === amount ? entry.parts : spread(values.amount, paidBy(before, entry));
+    const parts = restoreEstimateIds(values.parts ?? defaultParts, entry, account);
+    checkRefundsCovered(account, entry, parts);
     return appendPayment(tx, before, { ...values, parts, targetId }, 'corrected');
   });

@@ -154,6 +154,33 @@ describe('a refund', () => {
   });
 });
 
+test('applied credit stays when a replacement payment is dated before the bounce', async () => {
+  await books.pay(null, 5000);
+  const id = await books.invoice('1000');
+  await applyCredit(store, { documentId: id, amount: 5000 });
+  const checkId = await books.pay(id, 95000, BY_CHECK);
+  books.goTo('2027-03-10');
+  await bounce(checkId);
+  await books.pay(id, 95000, { paidOn: '2027-03-08' });
+  expect(await books.settled(id)).toMatchObject({ status: 'paid', credited: 5000 });
+});
+
+test('correcting only the reference of a refunded overpayment changes no balance', async () => {
+  const paymentId = await books.pay(await books.invoice('450'), 50000);
+  await refundPayment(store, paymentId, { amount: 20000, stillOwed: true });
+  await correctPayment(store, paymentId, { reference: '7' });
+  expect(await books.sums()).toMatchObject({ due: 15000, revenue: 30000, excess: 0 });
+});
+
+test('a correction cannot move a payment off the invoice that it was refunded from', async () => {
+  const paymentId = await books.pay(await books.invoice('1000'), 50000);
+  await refundPayment(store, paymentId, { amount: 10000, stillOwed: true });
+  const parts = [{ documentId: await books.invoice('500'), amount: 50000 }];
+  await expect(correctPayment(store, paymentId, { parts })).rejects.toThrow(
+    'refunded from INV-0001',
+  );
+});
+
 test('applied credit is withdrawn when the check behind it bounces', async () => {
   const [first, second] = [await books.invoice('450'), await books.invoice('50')];
   const check = await books.pay(first, 50000, BY_CHECK);

@@ -18,6 +18,9 @@ const bookOf = ({ document, totals }) => ({
   writeOff: 0,
   posted: { charged: Math.max(0, totals.total), direct: 0, credit: 0, writtenOff: 0 },
   timeline: [],
+  // The steps with negative `money` that are still to be replayed.
+  pendingWithdrawals: [],
+  lastPaymentRecordedAt: 0,
 });
 
 const chargedOn = (book) => (book.closed ? 0 : book.work + book.fee);
@@ -31,15 +34,23 @@ function taxIn({ tax, work }, paid) {
   return paid >= work ? tax : proRata(tax, paid, work);
 }
 
+/**
+ * Whether a replayed payment was recorded after a bounce or refund that is dated later. The book is
+ * then overpaid only until that withdrawal is replayed.
+ */
+const hasBackdatedPayment = (book) =>
+  book.pendingWithdrawals.some((withdrawal) => withdrawal.at < book.lastPaymentRecordedAt);
+
 /** Shares the pool among applied credit, earliest recorded first. Returns what is left of it. */
 function fund(claims, pool) {
   let left = pool;
   for (const { book } of claims) book.credit = 0;
   for (const claim of claims) {
-    // What its document has no more need of is released for good.
-    claim.amount = Math.min(claim.amount, unpaidOn(claim.book));
-    const funded = clamp(left, claim.amount);
-    claim.short = funded < claim.amount;
+    const requiredAmount = Math.min(claim.amount, unpaidOn(claim.book));
+    // Credit beyond `requiredAmount` is released permanently, unless the overpayment is temporary.
+    if (!hasBackdatedPayment(claim.book)) claim.amount = requiredAmount;
+    const funded = clamp(left, requiredAmount);
+    claim.short = funded < requiredAmount;
     claim.book.credit += funded;
     left -= funded;
   }
@@ -104,8 +115,16 @@ export function replay(facts, steps) {
   let free = 0;
 
   for (const step of steps) {
+    if (step.money < 0) books.get(step.documentId)?.pendingWithdrawals.push(step);
+  }
+
+  for (const step of steps) {
     const book = books.get(step.documentId);
     if (book) {
+      if (step.money < 0) book.pendingWithdrawals.shift();
+      if (step.money > 0) {
+        book.lastPaymentRecordedAt = Math.max(book.lastPaymentRecordedAt, step.at);
+      }
       pool -= surplusOn(book);
       book.money += step.money ?? 0;
       book.fee += step.fee ?? 0;
