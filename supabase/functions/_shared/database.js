@@ -1,21 +1,22 @@
 import { createClient } from '@supabase/supabase-js';
+import { getPublishableKey, getSecretKey } from './apiKeys.js';
 import { Refusal, malformed, signedOut } from './refusal.js';
 
 // A value of the wrong type, or arguments that fit no function.
 const BAD_ARGUMENTS = /^(22|PGRST202)/;
 
-const clientWith = (keyName, headers) =>
-  createClient(Deno.env.get('SUPABASE_URL'), Deno.env.get(keyName), {
+const clientWith = (apiKey, headers) =>
+  createClient(Deno.env.get('SUPABASE_URL'), apiKey, {
     auth: { persistSession: false, autoRefreshToken: false },
     global: { headers },
   });
 
 /** A client that acts as the holder of this access token, under every policy. */
 export const callerClient = (token) =>
-  clientWith('SUPABASE_ANON_KEY', { Authorization: `Bearer ${token}` });
+  clientWith(getPublishableKey(Deno.env), { Authorization: `Bearer ${token}` });
 
 /** A client that skips every policy. Only for what the caller has been shown to be allowed. */
-export const serviceClient = () => clientWith('SUPABASE_SERVICE_ROLE_KEY', {});
+export const serviceClient = () => clientWith(getSecretKey(Deno.env), {});
 
 /** Calls a database function. Its refusals (errcode PT4xx) become this function's own. */
 export async function rpc(client, name, args) {
