@@ -105,6 +105,21 @@ test('4 MiB goes whole, one byte more in parts, and a lost reply to the join res
   expect(await sha256(await storedBytes(store.workspaceId, clip))).toBe(clip.sha256);
 });
 
+test('retried files whose parts have all arrived are joined one at a time', async () => {
+  for (let index = 0; index < 3; index += 1) await addClip(store, project.id, 5 * MIB);
+  network.intercept = ({ url }, send) => (url.endsWith('join-parts') ? noSignal() : send());
+  await expect(syncWithFiles(store)).rejects.toMatchObject({ code: 'offline' });
+
+  const joinEvents = [];
+  network.intercept = ({ url }, send) => {
+    if (!url.endsWith('join-parts')) return send();
+    joinEvents.push('start');
+    return send().finally(() => joinEvents.push('end'));
+  };
+  await uploadPending(store);
+  expect(joinEvents).toEqual(['start', 'end', 'start', 'end', 'start', 'end']);
+});
+
 test('files wait for their rows, small copies go first, and originals can wait for Wi-Fi', async () => {
   const photo = await addPhoto(store, project.id);
   await addPhoto(store, project.id);

@@ -40,7 +40,18 @@ async function sendWhole(store, file) {
   return true;
 }
 
-const joinParts = (store, file) => callFunction(store.supabase, 'join-parts', { fileId: file.id });
+let previousJoin;
+
+/**
+ * Calls `join-parts` for one file at a time. Concurrent requests can share one function worker,
+ * whose 256 MB memory limit does not fit several 50 MiB files.
+ */
+function joinParts(store, file) {
+  previousJoin = Promise.allSettled([previousJoin]).then(() =>
+    callFunction(store.supabase, 'join-parts', { fileId: file.id }),
+  );
+  return previousJoin;
+}
 
 async function sendParts(store, file, arrived, shouldPause) {
   const key = objectKey(store.workspaceId, file);
