@@ -122,7 +122,9 @@ begin
     from jsonb_to_recordset(p_people) as (email text, name text)
   loop
     if char_length(person.email) > 254 or person.email !~ '^[^\s@<>(),;:"]+@[^\s@<>(),;:"]+\.[^\s@<>(),;:".]+$' then
-      raise exception '“%” is not an e-mail address.', left(person.email, 80) using errcode = 'PT409';
+      -- PostgREST copies a PT error's message into the HTTP status line, where CR or LF would end it.
+      raise exception '“%” is not an e-mail address.',
+        regexp_replace(left(person.email, 80), '[[:cntrl:]]', ' ', 'g') using errcode = 'PT409';
     end if;
     select * into member from public.members
     where workspace_id = p_workspace_id and email = person.email and status = 'active';

@@ -169,6 +169,13 @@ test('the server holds each plan to its seats, and a list goes in whole or not a
   await expect(lee.join(inviteCode)).rejects.toThrow(/no seat free/);
 });
 
+test('the error for an invalid address replaces its control characters with spaces', async () => {
+  const owner = await newOwner();
+  await expect(inviteAll(owner, [{ email: 'lee\r\nortiz' }])).rejects.toThrow(
+    '“lee  ortiz” is not an e-mail address.',
+  );
+});
+
 test('the server checks the list for itself', async () => {
   const owner = await newOwner({ plan: 'premium' });
   const refused = (people) => expect(inviteAll(owner, people)).rejects;
