@@ -42,7 +42,7 @@ export const auth = {
     address: 'This address cannot be used. Check it for typos.',
     unconfirmed: 'Confirm your address first, with the code in your e-mail.',
     shortPassword: 'Use at least 8 characters.',
-    longPassword: 'Use at most 72 characters.',
+    longPassword: 'Use at most 72 characters, or fewer with accents or other alphabets.',
     weakPassword: 'This password is too easy to guess. Choose a longer one.',
     samePassword: 'Choose a password that you have not used here before.',
     codeDigits: 'Enter the digits of the code, at least 6.',

@@ -3,11 +3,17 @@ import { normalizeInput } from '#invoicing/input.js';
 import { t } from '../../i18n';
 import { rules } from '../../shared/forms/rules';
 
+// Supabase Auth rejects a longer password, and measures it in UTF-8 bytes.
+const MAX_PASSWORD_BYTES = 72;
+
 const email = rules.email();
 const newPassword = z
   .string()
   .min(8, t('auth.error.shortPassword'))
-  .max(72, t('auth.error.longPassword'));
+  .refine(
+    (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
+    t('auth.error.longPassword'),
+  );
 
 const code = rules.typed((text) => {
   const value = normalizeInput(text).replace(/[\s-]/g, '');
