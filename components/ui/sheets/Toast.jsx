@@ -12,7 +12,8 @@ export default function Toast({ toast, atTop }) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => useOverlays.setState({ toast: null }), toast.until - Date.now());
+    const remainingMs = toast.getExpiryTime() - Date.now();
+    const timer = setTimeout(() => useOverlays.setState({ toast: null }), remainingMs);
     return () => clearTimeout(timer);
   }, [toast]);
 

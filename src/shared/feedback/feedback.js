@@ -17,7 +17,13 @@ export const useOverlays = create(() => ({
 const TOAST_MS = 3000;
 
 export function toast(message) {
-  useOverlays.setState({ toast: { message, until: Date.now() + TOAST_MS } });
+  // The timeout starts when the toast is first displayed, so a slow render cannot consume it.
+  let expiresAt;
+  function getExpiryTime() {
+    expiresAt ??= Date.now() + TOAST_MS;
+    return expiresAt;
+  }
+  useOverlays.setState({ toast: { message, getExpiryTime } });
 }
 
 /** Asks `{ title, message, action, cancel, destructive }` and resolves to whether the user agreed. */
