@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -33,6 +35,8 @@ const phone = (displayName) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default is a single worker on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     node('rules', 'unit'),
     phone('ios'),
