@@ -38,3 +38,18 @@ test('the server keeps every kind of entry that two devices both make, and each 
   }
   expect(await api.listLedger(stores[1], {})).toEqual(await api.listLedger(stores[0], {}));
 });
+
+test('a payment’s text syncs unchanged, except for NUL and lone surrogates', async () => {
+  const expectedText = '👷‍♀️ שלום {projects} %{name} $& "50%" \\u0000\t\r\n\u2028e\u0301';
+  const text = `\ud83d\0${expectedText}\udc00`;
+  const owner = await newOwner();
+  const { id: documentId } = await addInvoice(owner.store);
+  const values = { documentId, amount: 100, method: 'check', note: text, detail: { bank: text } };
+  const paymentId = await api.recordPayment(owner.store, values);
+  await syncOnce(owner.store);
+  const { store } = await secondDevice(owner);
+  expect(await store.get('payments', paymentId)).toMatchObject({
+    note: expectedText,
+    detail: { bank: expectedText },
+  });
+});
