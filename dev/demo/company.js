@@ -97,7 +97,7 @@ export async function seedDemoCompany(logins, { photoWidth: width } = {}) {
   const admin = await newWorker(owner, { role: 'admin', name: 'Priya Nair', login: logins.admin });
   const projectIds = [jobs.hail.id, jobs.clubhouse.id];
   const worker = await newWorker(owner, { projectIds, login: logins.worker });
-  const stages = ['before', 'before', 'before', 'during', 'after', 'after'];
+  const stages = ['before', 'during', 'after'].flatMap((stage) => Array(3).fill(stage));
   jobs.hail.evidenceIds = await photograph(worker.store, jobs.hail.id, stages, {
     daysAgo: 6,
     width,

@@ -7,6 +7,8 @@ import { addEstimate, addInvoice, signOff } from '../../test/support/documents';
 
 export const daysAgo = (days) => dayOf(subDays(new Date(), days));
 
+const INVOICED_PHOTO_INDEXES = [0, 1, 3, 6];
+
 const material = (description, quantity, unitPrice) => ({ description, quantity, unitPrice });
 const labor = (...line) => ({ ...material(...line), taxable: false });
 
@@ -51,8 +53,12 @@ export async function addPaperwork(store, jobs) {
   const check = await pay(flat, 205395, 'check', 12, { reference: '2041' });
   await reversePayment(store, check, { reason: 'bounced', paidOn: daysAgo(8) });
 
-  const hail = await send(addInvoice, jobs.hail, 3, reroof('24'), { depositPercent: '30' });
-  await pay(hail, 272582, 'check', 0, { reference: '1187', detail: { bank: 'Flatirons Bank' } });
+  const hail = await send(addInvoice, jobs.hail, 3, reroof('24'), {
+    depositPercent: '30',
+    evidenceIds: INVOICED_PHOTO_INDEXES.map((index) => jobs.hail.evidenceIds[index]),
+  });
+  await pay(hail, 272582, 'check', 3, { reference: '1187', detail: { bank: 'Flatirons Bank' } });
+  await pay(hail, 300000, 'card', 0, { detail: { brand: 'Visa', lastFour: '2093' } });
 
   const porch = await send(addEstimate, jobs.porch, 2, reroof('5'), { depositPercent: '30' });
   await signOff(store, await store.get('documents', porch));
