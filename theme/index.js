@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { useColorScheme } from '../lib/colorScheme';
 import { dark, light } from './tokens';
 
 export const useTheme = () => (useColorScheme() === 'dark' ? dark : light);

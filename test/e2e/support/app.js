@@ -128,6 +128,8 @@ export async function inspect(page, name) {
   for (const [width, height, colorScheme] of VIEWS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
+    // Resize and media query events are dispatched with the next frame, which is late under load.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.waitForTimeout(350);
     await page.screenshot({
       path: `${process.env.SCREENSHOTS}/${name}-${width}-${colorScheme}.png`,
