@@ -84,20 +84,20 @@ test('tasks, an expense and stock reach the reports and the log; stock stays abo
   await fill(sheet(page), { Quantity: '5' });
   await button(page, 'Log use').click();
   await fill(sheet(page), { Quantity: '6' });
-  await expect(sheet(page).getByRole('alert')).toContainText('Only 5 bundle on hand');
+  await expect(sheet(page).getByRole('alert')).toContainText('Only 5 bundles on hand');
   await inspect(page, 'stock-refused');
   await fill(sheet(page), { Quantity: '3,5' });
-  await expect(text(page, '1.5 bundle on hand · SH-1')).toBeVisible();
+  await expect(text(page, '1.5 bundles on hand · SH-1')).toBeVisible();
   await inspect(page, 'materials');
   await back();
   await expect(button(page, /Hail damage.*1 open task/)).toBeVisible();
 
   const shows = {
-    Inventory: ['Low stock', '3.5 bundle on hand'],
+    Inventory: ['Low stock', '3.5 bundles on hand'],
     Expenses: ['Peak Supply', '$1,024.10'],
     Reports: ['$1,024.10'],
     'Activity log': [
-      'You used Ridge shingles (3.5 bundle)',
+      'You used Ridge shingles (3.5 bundles)',
       'You completed the task Tarp the north slope',
     ],
   };

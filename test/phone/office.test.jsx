@@ -42,7 +42,7 @@ test('a project gets a new client, a task, materials and an expense, and the log
   await press('Add materials');
   await press(/Shingles/, 'radio');
   await save({ Quantity: '5' });
-  await screen.findByText(/^5 bundle on hand ·/);
+  await screen.findByText(/^5 bundles on hand ·/);
   expect(notificationAsync).toHaveBeenLastCalledWith('success');
 
   await press('Expenses', 'tab');
@@ -56,7 +56,7 @@ test('a project gets a new client, a task, materials and an expense, and the log
   await press('Back');
   await press('More', 'tab');
   await press('Activity log');
-  expect(await screen.findByText('You received Shingles (5 bundle)')).toBeOnTheScreen();
+  expect(await screen.findByText('You received Shingles (5 bundles)')).toBeOnTheScreen();
 });
 
 test('an item created from a project is received at that site', async () => {

@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { decimalText } from '#invoicing/decimals.js';
 import { LIMITS } from '#invoicing/limits.js';
 import { Refusal } from '../../../lib/errors';
 import { t } from '../../i18n';
+import { formatQuantity } from '../../shared/format/quantity';
 import { LEVELS, quantityOf } from './api';
 
 export const takesStock = (reason) => reason === 'use' || reason === 'transfer';
@@ -34,7 +34,7 @@ export const moveStock = (store, { itemId, reason, note, ...typed }) =>
     if (reason === 'adjust' && change.eq(0)) throw refuse('inventory.noChange');
     if (change.eq(0) || Big(typed.quantity).lt(0)) throw refuse('common.field.positive');
     if (takesStock(reason) && change.gt(atSource)) {
-      throw refuse('inventory.notEnough', { quantity: decimalText(atSource, tx.locale), unit });
+      throw refuse('inventory.notEnough', { quantity: formatQuantity(atSource, unit, tx.locale) });
     }
     if (addsStock(reason) && change.plus(atTarget).gt(LIMITS.amount / 100))
       throw refuse('common.field.atMost', { max: '999,999,999.99' });
@@ -43,7 +43,7 @@ export const moveStock = (store, { itemId, reason, note, ...typed }) =>
     return tx.insert(
       'stock_moves',
       { itemId, reason, note, fromProjectId, toProjectId, quantity },
-      { action: reason, label: `${name} (${quantity} ${unit})` },
+      { action: reason, label: `${name} (${formatQuantity(quantity, unit, tx.locale)})` },
     );
   });
 

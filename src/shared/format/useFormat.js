@@ -3,6 +3,7 @@ import { dayLabel, dayOf } from '#invoicing/dates.js';
 import { decimalText } from '#invoicing/decimals.js';
 import { amountText, moneyLabel, priceLabel } from '#invoicing/money.js';
 import { useAccess, useStore } from '../query/storeContext';
+import { formatQuantity } from './quantity';
 
 function formatsFor(currency, locale) {
   const day = (value) => dayLabel(value, locale);
@@ -15,7 +16,7 @@ function formatsFor(currency, locale) {
   return {
     money: (cents) => moneyLabel(cents, currency, locale),
     price: (decimal) => priceLabel(decimal, currency, locale),
-    quantity: (decimal, unit) => `${decimalText(decimal, locale)} ${unit}`,
+    quantity: (decimal, unit) => formatQuantity(decimal, unit, locale),
     day,
     time,
     moment: (instant) => `${day(dayOf(instant))}, ${time(instant)}`,
