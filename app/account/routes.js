@@ -8,4 +8,4 @@ export const routes = [
   { name: 'TwoStep', path: 'account/two-step', component: TwoStepScreen },
   { name: 'SignInAgain', path: 'account/sign-in', component: SignInAgainScreen },
   { name: 'NewWorkspace', path: 'account/new-workspace', component: NewWorkspaceScreen },
-];
+].map((route) => ({ ...route, parent: 'Account' }));

@@ -64,7 +64,7 @@ const useStyles = themed(({ colors, radius, space }) => ({
     borderRadius: radius.small,
   },
   plate: {
-    height: 68,
+    height: 52,
     padding: space.sm,
     borderWidth: 1,
     borderBottomWidth: 4,

@@ -7,4 +7,4 @@ export const routes = [
   { name: 'NewClient', path: 'clients/new', component: ClientFormScreen },
   { name: 'Client', path: 'clients/:id', component: ClientScreen },
   { name: 'EditClient', path: 'clients/:id/edit', component: ClientFormScreen },
-].map((route) => ({ ...route, needs: 'money' }));
+].map((route) => ({ ...route, needs: 'money', parent: 'Clients' }));

@@ -11,4 +11,4 @@ export const routes = [
   { name: 'EditDocument', path: 'documents/:id/edit', component: EditorScreen },
   { name: 'DocumentPreview', path: 'documents/:id/preview', component: PreviewScreen },
   { name: 'SignDocument', path: 'documents/:id/sign', component: SignoffScreen },
-].map((route) => ({ ...route, needs: 'money' }));
+].map((route) => ({ ...route, needs: 'money', parent: 'Money' }));

@@ -12,4 +12,4 @@ export const routes = [
   },
   { name: 'NewExpense', path: 'expenses/new', component: ExpenseFormScreen },
   { name: 'Expense', path: 'expenses/:id', component: ExpenseFormScreen },
-].map((route) => ({ ...route, needs: 'money' }));
+].map((route) => ({ ...route, needs: 'money', parent: 'Expenses' }));

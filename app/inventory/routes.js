@@ -13,4 +13,4 @@ export const routes = [
   { name: 'NewItem', path: 'inventory/new', component: ItemFormScreen },
   { name: 'Item', path: 'inventory/:id', component: ItemScreen },
   { name: 'EditItem', path: 'inventory/:id/edit', component: ItemFormScreen },
-].map((route) => ({ ...route, needs: 'money' }));
+].map((route) => ({ ...route, needs: 'money', parent: 'Inventory' }));

@@ -6,5 +6,10 @@ export const routes = [
   { name: 'RecordPayment', path: 'payments/new', component: RecordPaymentScreen },
   { name: 'CorrectPayment', path: 'payments/:entryId/correct', component: RecordPaymentScreen },
   { name: 'Receipt', path: 'payments/:id/receipt', component: ReceiptScreen },
-  { name: 'Statement', path: 'clients/:clientId/statement', component: StatementScreen },
-].map((route) => ({ ...route, needs: 'money' }));
+  {
+    name: 'Statement',
+    path: 'clients/:clientId/statement',
+    component: StatementScreen,
+    parent: 'Clients',
+  },
+].map((route) => ({ parent: 'Money', ...route, needs: 'money' }));

@@ -17,4 +17,4 @@ export const routes = [
     component: ProjectFormScreen,
     needs: 'manageProjects',
   },
-];
+].map((route) => ({ ...route, parent: 'Projects' }));

@@ -38,20 +38,23 @@ function Tabs() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (wide ? null : <TabBar {...props} />)}
     >
-      {openTo(access, tabs).map(({ name, component, icon }) => (
-        <Tab.Screen key={name} name={name} component={component} options={{ icon }} />
+      {openTo(access, tabs).map(({ name, component, icon, black }) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ icon, black }} />
       ))}
     </Tab.Navigator>
   );
 }
 
-const hasMenuEntry = (route) => screens.some(({ name, menu }) => menu && name === route.name);
+function getRailEntry(route) {
+  const screen = screens.find(({ name }) => name === route.name);
+  return screen?.menu ? screen.name : screen?.parent;
+}
 
-/** The name of the topmost route that has a side rail entry, or else of the focused tab. */
+/** The side rail entry of the topmost route that has one, or else the name of the focused tab. */
 function getActiveRailEntry({ routes }) {
   const [tabsRoute] = routes;
   const focusedTabName = getFocusedRouteNameFromRoute(tabsRoute) ?? tabs[0].name;
-  return routes.findLast(hasMenuEntry)?.name ?? focusedTabName;
+  return routes.map(getRailEntry).findLast(Boolean) ?? focusedTabName;
 }
 
 const isBlack = (route) =>

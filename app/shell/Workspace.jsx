@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { RailContext } from '../../components/navigation/railContext';
 import SideRail from '../../components/navigation/SideRail';
 import LayerHost from '../../components/ui/sheets/LayerHost';
 import Overlays from '../../components/ui/sheets/Overlays';
@@ -24,6 +25,7 @@ function Frame() {
   const [blackScreen, setBlackScreen] = useState(false);
   const black = blackScreen && !wide;
   const groups = [menu.tabs, ...menu.groups.map(({ items }) => items)];
+  const railRouteNames = wide ? groups.flat().map(({ name }) => name) : [];
   return (
     <SafeAreaView
       edges={['top', 'left', 'right']}
@@ -35,7 +37,9 @@ function Frame() {
         {/* Toggling the banner would resize the canvas in the middle of a gesture. */}
         {!blackScreen && <SyncBanner />}
         <MenuContext value={menu.groups}>
-          <Navigator onPlaceChange={setPlace} onBlackChange={setBlackScreen} />
+          <RailContext value={railRouteNames}>
+            <Navigator onPlaceChange={setPlace} onBlackChange={setBlackScreen} />
+          </RailContext>
         </MenuContext>
         <Overlays />
       </View>

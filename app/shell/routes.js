@@ -3,6 +3,7 @@
 //   needs    the capability that a role must have for the screen to exist
 //   tab      true for a bottom tab, with an `icon`
 //   menu     the group of More and of the side rail that lists it, with an `icon`
+//   parent   the side rail entry to highlight, for a screen that has none of its own
 //   feature  the plan feature without which its menu entry shows a lock
 //   black    true for a screen that is black in both themes, which the status bar then matches
 //   options  React Navigation's screen options

@@ -10,6 +10,9 @@ const forAdmins = [
   { name: 'Invite', path: 'team/invite', component: InviteScreen },
   { name: 'ProjectAccess', path: 'team/access', component: ProjectAccessScreen },
   { name: 'Member', path: 'team/:id', component: MemberScreen },
-].map((route) => ({ ...route, needs: 'team' }));
+].map((route) => ({ ...route, needs: 'team', parent: 'Team' }));
 
-export const routes = [...forAdmins, { name: 'Join', path: 'join', component: JoinScreen }];
+export const routes = [
+  ...forAdmins,
+  { name: 'Join', path: 'join', component: JoinScreen, parent: 'Account' },
+];

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { t } from '../../src/i18n';
 import { themed, useWide } from '../../theme';
 import { leave } from '../navigation/navigationRef';
+import { useIsRailDestination } from '../navigation/railContext';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
@@ -12,9 +13,10 @@ export default function Header({ title, action, root, onBack }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const large = useWide() || root;
+  const isTopLevel = useIsRailDestination() || root;
   return (
-    <View style={[styles.header, root && styles.root]}>
-      {!root && (
+    <View style={[styles.header, isTopLevel && styles.root]}>
+      {!isTopLevel && (
         <IconButton
           icon="chevron-left"
           size={26}
@@ -26,7 +28,7 @@ export default function Header({ title, action, root, onBack }) {
         role="heading"
         aria-level={1}
         variant={large ? 'title' : 'heading'}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}
@@ -39,5 +41,5 @@ export default function Header({ title, action, root, onBack }) {
 const useStyles = themed(({ size, space }) => ({
   header: { minHeight: size.main, flexDirection: 'row', alignItems: 'center' },
   root: { paddingLeft: space.lg },
-  title: { flex: 1, paddingRight: space.sm },
+  title: { flex: 1, minWidth: 0, paddingRight: space.sm },
 }));

@@ -55,7 +55,7 @@ const useStyles = themed(({ colors, radius, size, space, tones, width }) => ({
     backgroundColor: colors.surface,
   },
   content: { paddingHorizontal: space.md },
-  header: { paddingVertical: space.md, paddingHorizontal: space.xs },
+  header: { paddingTop: space.md, paddingBottom: space.sm, paddingHorizontal: space.xs },
   group: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.border },
   item: {
     minHeight: size.touch,

@@ -27,6 +27,16 @@ test('a second tab offers to take over, and the first steps aside', async ({ pag
   await expect(text(page, 'Ridgebook is open in another tab')).toBeVisible();
 });
 
+test('the side rail highlights the parent of a screen opened by its URL', async ({ page }) => {
+  await startWorkspace(page);
+  await page.setViewportSize({ width: 1280, height: 844 });
+
+  await page.goto('/clients/new');
+
+  const rail = page.getByRole('navigation');
+  await expect(button(rail, 'Clients')).toHaveAttribute('aria-current', 'page');
+});
+
 test('the side rail highlights the topmost screen that it lists', async ({ page }) => {
   await startWorkspace(page);
   await page.setViewportSize({ width: 1280, height: 844 });
