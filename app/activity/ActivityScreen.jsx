@@ -18,14 +18,18 @@ export default function ActivityScreen() {
   return (
     <Screen scroll={false} title={t('activity.title')}>
       <PagedList
+        // The rows are not focusable, so the list must be for keyboard scrolling.
+        tabIndex={0}
         query={useActivityPages(actorId)}
         header={
-          <Chips
-            label={t('activity.member')}
-            options={[{ value: null, label: t('activity.everyone') }, ...choices]}
-            value={actorId}
-            onChange={setActorId}
-          />
+          choices.length > 1 && (
+            <Chips
+              label={t('activity.member')}
+              options={[{ value: null, label: t('activity.everyone') }, ...choices]}
+              value={actorId}
+              onChange={setActorId}
+            />
+          )
         }
         empty={{ icon: 'clock', title: t('activity.empty'), message: t('activity.emptyHint') }}
         renderRow={(entry) => (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Chips, ListCard, ListColumns, PagedList, Screen, SearchBox } from '../../components/ui';
+import { Chips, FilterBar, ListCard, ListColumns, PagedList, Screen } from '../../components/ui';
 import { useClientPages } from '../../src/features/clients/queries';
 import { t } from '../../src/i18n';
 
@@ -12,12 +12,14 @@ export default function ClientListScreen({ navigation }) {
   const [archived, setArchived] = useState(false);
   const [search, setSearch] = useState('');
   const clients = useClientPages({ archived, search });
+  const isEmpty = !archived && !search && !clients.isPlaceholderData && !clients.data?.length;
+  const createAction = { title: t('clients.new'), onPress: () => navigation.navigate('NewClient') };
   return (
     <Screen
       scroll={false}
       width="wide"
       title={t('clients.title')}
-      action={{ title: t('clients.new'), onPress: () => navigation.navigate('NewClient') }}
+      action={!isEmpty && createAction}
     >
       <PagedList
         query={clients}
@@ -25,17 +27,23 @@ export default function ClientListScreen({ navigation }) {
         empty={
           archived
             ? { icon: 'archive', title: t('clients.emptyArchived') }
-            : { icon: 'book', title: t('clients.empty'), message: t('clients.emptyHint') }
+            : {
+                icon: 'book',
+                title: t('clients.empty'),
+                message: t('clients.emptyHint'),
+                action: createAction,
+              }
         }
         header={
           <>
-            <Chips
-              label={t('clients.title')}
-              options={FILTERS}
-              value={archived}
-              onChange={setArchived}
-            />
-            <SearchBox label={t('clients.search')} value={search} onChange={setSearch} />
+            <FilterBar search={{ label: t('clients.search'), value: search, onChange: setSearch }}>
+              <Chips
+                label={t('clients.title')}
+                options={FILTERS}
+                value={archived}
+                onChange={setArchived}
+              />
+            </FilterBar>
             {clients.data?.length > 0 && (
               <ListColumns
                 title={t('clients.one')}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Chips, PagedList, SearchBox, Text } from '../../components/ui';
+import { Chips, FilterBar, PagedList, Text } from '../../components/ui';
 import { MOST_COUNTED } from '../../src/features/documents/lists';
 import { useDocumentCount, useDocumentPages } from '../../src/features/documents/queries';
 import { t } from '../../src/i18n';
@@ -39,13 +39,16 @@ export default function DocumentList({ kind, header, createFirst, status, onStat
 
   const filters = !createFirst && documents.isSuccess && (
     <>
-      <Chips
-        label={t('documents.statusLabel')}
-        options={FILTERS[kind]}
-        value={status}
-        onChange={onStatus}
-      />
-      <SearchBox label={t(`documents.${kind}.search`)} value={search} onChange={setSearch} />
+      <FilterBar
+        search={{ label: t(`documents.${kind}.search`), value: search, onChange: setSearch }}
+      >
+        <Chips
+          label={t('documents.statusLabel')}
+          options={FILTERS[kind]}
+          value={status}
+          onChange={onStatus}
+        />
+      </FilterBar>
       {count > 0 && (
         <>
           <Text variant="small" color="secondary">

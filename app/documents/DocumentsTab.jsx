@@ -25,8 +25,8 @@ export default function DocumentsTab({ project }) {
       />
       <Footer>
         <ButtonPair
-          cancel={newDocument('estimate', within)}
-          action={newDocument('invoice', within)}
+          cancel={{ ...newDocument('estimate', within), main: true }}
+          action={{ ...newDocument('invoice', within), main: true }}
         />
       </Footer>
     </>

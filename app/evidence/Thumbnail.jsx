@@ -71,6 +71,8 @@ const useStyles = themed(({ colors, radius, space }) => ({
     bottom: space.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    // The stamp occupies the bottom left corner.
+    justifyContent: 'flex-end',
     gap: 2,
   },
   tag: {

@@ -9,20 +9,29 @@ export default function InventoryScreen({ navigation }) {
   const [search, setSearch] = useState('');
   const items = useItemPages(search);
   const any = items.data?.length > 0;
+  const isEmpty = !search && !items.isPlaceholderData && !any;
+  const createAction = { title: t('inventory.add'), onPress: () => navigation.navigate('NewItem') };
   return (
     <Screen
       scroll={false}
       width="wide"
       title={t('inventory.title')}
-      action={{ title: t('inventory.add'), onPress: () => navigation.navigate('NewItem') }}
+      action={!isEmpty && createAction}
     >
       <PagedList
         query={items}
         filtered={Boolean(search)}
-        empty={{ icon: 'package', title: t('inventory.empty'), message: t('inventory.emptyHint') }}
+        empty={{
+          icon: 'package',
+          title: t('inventory.empty'),
+          message: t('inventory.emptyHint'),
+          action: createAction,
+        }}
         header={
           <>
-            <SearchBox label={t('inventory.search')} value={search} onChange={setSearch} />
+            {!isEmpty && (
+              <SearchBox label={t('inventory.search')} value={search} onChange={setSearch} />
+            )}
             {any && (
               <ListColumns
                 title={t('inventory.item')}

@@ -91,8 +91,8 @@ export default function ItemScreen({
                   from: placeName(move.fromProjectId, move.fromName),
                   to: placeName(move.toProjectId, move.toName),
                 })}
-                details={[[move.author, move.note].filter(Boolean).join(' · ')]}
-                note={format.moment(move.createdAt)}
+                details={[format.moment(move.createdAt)]}
+                note={[move.author, move.note].filter(Boolean).join(' · ')}
                 amount={format.quantity(move.quantity, item.unit)}
               />
             )}

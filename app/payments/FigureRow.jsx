@@ -6,7 +6,7 @@ import { themed, useWide } from '../../theme';
 function Figure({ label, cents, color, chosen, onPress, small }) {
   const styles = useStyles();
   const { money } = useFormat();
-  const large = useWide() ? 'figure' : 'heading';
+  const large = useWide() ? 'figure' : 'body';
   const Frame = onPress ? Tap : View;
   const choice = chosen !== undefined && { role: 'radio', 'aria-checked': chosen };
   return (

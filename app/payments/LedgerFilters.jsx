@@ -1,4 +1,4 @@
-import { Notice, SearchBox } from '../../components/ui';
+import { FilterBar, Notice } from '../../components/ui';
 import { t } from '../../src/i18n';
 import LedgerTotals from './LedgerTotals';
 import PeriodChips from './PeriodChips';
@@ -19,8 +19,11 @@ export default function LedgerFilters({ filter, flaggedCount, onChange }) {
           onPress={() => onChange({ flagged: !flagged })}
         />
       )}
-      <PeriodChips value={period} onChange={setter('period')} />
-      <SearchBox label={t('payments.ledger.search')} value={search} onChange={setter('search')} />
+      <FilterBar
+        search={{ label: t('payments.ledger.search'), value: search, onChange: setter('search') }}
+      >
+        <PeriodChips value={period} onChange={setter('period')} />
+      </FilterBar>
       <LedgerTotals filter={filter} onMethod={setter('method')} />
     </>
   );

@@ -1,20 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   Chips,
+  FilterBar,
   ListCard,
   ListColumns,
   PagedList,
   ReadOnlyNotice,
   Screen,
-  SearchBox,
   Text,
 } from '../../components/ui';
+import { useRecentThumbnailIds } from '../../src/features/evidence/queries';
 import { MOST_COUNTED, checkRoomForProject } from '../../src/features/projects/api';
 import { useProjectCount, useProjectPages } from '../../src/features/projects/queries';
 import { useLastSync } from '../../src/features/sync/queries';
 import { t } from '../../src/i18n';
 import { useAccess, useStore } from '../../src/shared/query/storeContext';
 import { projectPill, statusChoices } from './projectStatus';
+import RecentPhotos from './RecentPhotos';
 
 const FILTERS = [{ value: 'open', label: t('common.all') }, ...statusChoices];
 
@@ -31,6 +34,12 @@ export default function ProjectListScreen({ navigation }) {
   const { data: count } = useProjectCount(filter);
   const { data: total } = useProjectCount({});
 
+  // Disabled behind the camera, where every shot would otherwise reload the thumbnails.
+  const { data: thumbnailIds = {} } = useRecentThumbnailIds(
+    projects.data?.map(({ id }) => id) ?? [],
+    { enabled: useIsFocused() },
+  );
+
   const create = manages && {
     title: t('projects.new'),
     onPress: () => checkRoomForProject(store).then(() => navigation.navigate('NewProject')),
@@ -38,13 +47,14 @@ export default function ProjectListScreen({ navigation }) {
   const header = total > 0 && (
     <>
       <ReadOnlyNotice />
-      <Chips
-        label={t('projects.statusLabel')}
-        options={FILTERS}
-        value={status}
-        onChange={setStatus}
-      />
-      <SearchBox label={t('projects.search')} value={search} onChange={setSearch} />
+      <FilterBar search={{ label: t('projects.search'), value: search, onChange: setSearch }}>
+        <Chips
+          label={t('projects.statusLabel')}
+          options={FILTERS}
+          value={status}
+          onChange={setStatus}
+        />
+      </FilterBar>
       {count > 0 && (
         <>
           <Text variant="small" color="secondary">
@@ -55,6 +65,7 @@ export default function ProjectListScreen({ navigation }) {
           <ListColumns
             title={t('projects.one')}
             details={[t('clients.one'), t('projects.siteAddress')]}
+            media={t('projects.tabs.evidence')}
             note={t('projects.tasksColumn')}
             pill={t('projects.statusLabel')}
           />
@@ -99,6 +110,9 @@ export default function ProjectListScreen({ navigation }) {
             pill={projectPill(project.status)}
             details={[project.clientName, project.siteAddress]}
             note={project.openTasks ? t('projects.openTasks', { count: project.openTasks }) : null}
+            media={
+              thumbnailIds[project.id] ? <RecentPhotos fileIds={thumbnailIds[project.id]} /> : null
+            }
             onPress={() => navigation.navigate('Project', { id: project.id })}
           />
         )}

@@ -47,10 +47,19 @@ export default function ProjectScreen({ navigation, route: { params } }) {
         <Screen scroll={false} width="wide" title={project.name} action={edit}>
           <Stack gap="sm" style={styles.summary}>
             <Stack row>
-              <Pill {...projectPill(project.status)} />
-              <Text variant="small" color="secondary" numberOfLines={2} style={styles.place}>
-                {[project.clientName, project.siteAddress].filter(Boolean).join(' · ')}
-              </Text>
+              <Stack grow gap="xs">
+                <Stack row gap="sm">
+                  <Pill {...projectPill(project.status)} />
+                  <Text variant="small" weight="medium" numberOfLines={1} style={styles.clientName}>
+                    {project.clientName}
+                  </Text>
+                </Stack>
+                {Boolean(project.siteAddress) && (
+                  <Text selectable variant="small" color="secondary" numberOfLines={2}>
+                    {project.siteAddress}
+                  </Text>
+                )}
+              </Stack>
               {access.can('team') && <CrewButton project={project} />}
             </Stack>
             <ReadOnlyNotice projectId={project.id} />
@@ -69,5 +78,5 @@ export default function ProjectScreen({ navigation, route: { params } }) {
 
 const useStyles = themed(({ space }) => ({
   summary: { paddingHorizontal: space.lg },
-  place: { flex: 1 },
+  clientName: { flex: 1 },
 }));

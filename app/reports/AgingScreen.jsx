@@ -16,6 +16,10 @@ export default function AgingScreen({ route: { params } }) {
   const { bucket, from, to } = spans.find((span) => span.bucket === params.bucket) ?? spans[0];
   const invoices = useDocumentPages({ kind: 'invoice', status: 'unpaid', due: [from, to] });
   const owed = useAging().data?.buckets.find((each) => each.bucket === bucket);
+  const title =
+    bucket === 'current'
+      ? t('reports.notOverdue')
+      : t('reports.overdueBy', { range: t(`reports.bucket.${bucket}`) });
 
   const header = owed?.count > 0 && (
     <>
@@ -26,7 +30,7 @@ export default function AgingScreen({ route: { params } }) {
     </>
   );
   return (
-    <Screen scroll={false} width="wide" title={t(`reports.bucket.${bucket}`)}>
+    <Screen scroll={false} width="wide" title={title}>
       <PagedList
         query={invoices}
         header={header}

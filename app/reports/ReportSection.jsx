@@ -13,7 +13,7 @@ export default function ReportSection({ title, note, chart, rows }) {
   return (
     <Section title={title} footer={note}>
       {charted && <BarChart chart={chart} />}
-      {rows.map(({ label, detail, amount, strong, bucket }) =>
+      {rows.map(({ label, detail, amount, strong, nested, bucket }) =>
         bucket ? (
           <Row
             key={label}
@@ -30,7 +30,13 @@ export default function ReportSection({ title, note, chart, rows }) {
             onPress={() => navigation.navigate('Aging', { bucket })}
           />
         ) : (
-          <ValueRow key={label} label={label} strong={strong} value={format.money(amount)} />
+          <ValueRow
+            key={label}
+            label={label}
+            strong={strong}
+            nested={nested}
+            value={format.money(amount)}
+          />
         ),
       )}
     </Section>

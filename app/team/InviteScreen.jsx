@@ -69,7 +69,7 @@ export default function InviteScreen({ route: { params } }) {
           <Row
             icon="home"
             title={t('team.member.assign')}
-            value={t('team.member.projects', { count: projectIds.length })}
+            detail={t('team.member.projects', { count: projectIds.length })}
             onPress={() => setPicking(true)}
           />
         </Card>

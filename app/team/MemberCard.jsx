@@ -3,7 +3,7 @@ import { ListCard } from '../../components/ui';
 import { nameOf } from '../../src/features/team/api';
 import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
-import { useStore } from '../../src/shared/query/storeContext';
+import { useAccess, useStore } from '../../src/shared/query/storeContext';
 import { ago, formatProjectCount, rolePill } from './memberLabels';
 
 function noteOf({ state, readOnly, mailProblem, lastSyncAt, inviteExpiresAt }, format, now) {
@@ -24,15 +24,19 @@ function noteOf({ state, readOnly, mailProblem, lastSyncAt, inviteExpiresAt }, f
 
 export default function MemberCard({ member, onPress }) {
   const store = useStore();
+  const format = useFormat();
+  const { syncs } = useAccess();
   const name = nameOf(member);
   const current = member.status !== 'removed';
+  // On a plan without sync, lastSyncAt is only the last plan check and would imply a backup.
+  const hasNote = syncs || member.state !== 'active' || member.readOnly;
   return (
     <ListCard
       title={member.id === store.memberId ? t('team.you', { name }) : name}
       pill={current && rolePill(member.role)}
       details={[member.name && member.email, current && formatProjectCount(member)]}
       onPress={onPress}
-      {...noteOf(member, useFormat(), store.now())}
+      {...(hasNote ? noteOf(member, format, store.now()) : { note: null })}
     />
   );
 }

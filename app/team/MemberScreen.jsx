@@ -14,6 +14,7 @@ import { nameOf } from '../../src/features/team/api';
 import { useMember } from '../../src/features/team/queries';
 import { t } from '../../src/i18n';
 import { useFormat } from '../../src/shared/format/useFormat';
+import { useAccess } from '../../src/shared/query/storeContext';
 import InvitationSection from './InvitationSection';
 import MemberActions from './MemberActions';
 import { rolePill } from './memberLabels';
@@ -21,6 +22,7 @@ import MemberProjects from './MemberProjects';
 
 function Member({ member }) {
   const format = useFormat();
+  const { syncs } = useAccess();
   const { id, name, email, role, status, joinedAt, lastSyncAt, readOnly } = member;
   const current = status !== 'removed';
   return (
@@ -49,10 +51,12 @@ function Member({ member }) {
         <InvitationSection member={member} />
       ) : (
         <Card>
-          <ValueRow
-            label={t('team.member.lastSync')}
-            value={lastSyncAt ? format.moment(lastSyncAt) : t('team.member.never')}
-          />
+          {syncs && (
+            <ValueRow
+              label={t('team.member.lastSync')}
+              value={lastSyncAt ? format.moment(lastSyncAt) : t('team.member.never')}
+            />
+          )}
           <ValueRow
             label={t('team.member.joined')}
             value={joinedAt && format.day(dayOf(joinedAt))}

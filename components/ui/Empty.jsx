@@ -26,7 +26,7 @@ export default function Empty({ icon, title, message, action, children }) {
   );
 }
 
-const useStyles = themed(({ radius, space, tones }) => ({
+const useStyles = themed(({ colors, radius, space }) => ({
   empty: {
     width: '100%',
     maxWidth: 400,
@@ -34,7 +34,7 @@ const useStyles = themed(({ radius, space, tones }) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: 48,
+    paddingVertical: space.huge,
   },
   badge: {
     width: 72,
@@ -43,7 +43,7 @@ const useStyles = themed(({ radius, space, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: tones.info.tint,
+    backgroundColor: `${colors.link}1F`,
   },
-  action: { marginTop: space.lg, paddingHorizontal: space.xxl },
+  action: { minWidth: 200, marginTop: space.lg, paddingHorizontal: space.xxl },
 }));

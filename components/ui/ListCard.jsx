@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { themed, useWide } from '../../theme';
 import Card from './Card';
 import { Columns } from './ListColumns';
@@ -7,7 +8,8 @@ import Text from './Text';
 
 /**
  * One entry of a list: a title with a `pill` (its props), grey `details`, then `note` on the left
- * and `amount` on the right. On the dashboard the same parts stand in columns under `ListColumns`.
+ * and `amount` on the right, then `media`. On the dashboard the same parts stand in columns under
+ * `ListColumns`.
  */
 export default function ListCard({
   title,
@@ -17,6 +19,7 @@ export default function ListCard({
   noteColor = 'secondary',
   amount,
   amountColor,
+  media,
   onPress,
 }) {
   const styles = useStyles();
@@ -49,7 +52,7 @@ export default function ListCard({
   if (wide) {
     return (
       <Card padded onPress={onPress} style={styles.line}>
-        <Columns {...parts} />
+        <Columns {...parts} media={media} />
       </Card>
     );
   }
@@ -61,16 +64,18 @@ export default function ListCard({
       </Stack>
       {parts.details}
       {Boolean(note || amount) && (
-        <Stack row justify="flex-end">
+        <Stack row align="flex-end" justify="flex-end">
           {parts.note}
           {parts.amount}
         </Stack>
       )}
+      {media && <View style={styles.media}>{media}</View>}
     </Card>
   );
 }
 
-const useStyles = themed(({ radius }) => ({
+const useStyles = themed(({ radius, space }) => ({
+  media: { paddingVertical: space.xs },
   grow: { flex: 1, minWidth: 0 },
   line: { borderRadius: radius.control },
 }));

@@ -4,7 +4,7 @@ import Stack from './Stack';
 import Text from './Text';
 
 /** The dashboard's columns. A part that is undefined has none. */
-export function Columns({ title, details = [], note, amount, pill }) {
+export function Columns({ title, details = [], media, note, amount, pill }) {
   return (
     <Stack row gap="lg">
       <View style={styles.text}>{title}</View>
@@ -13,6 +13,7 @@ export function Columns({ title, details = [], note, amount, pill }) {
           {detail}
         </View>
       ))}
+      {media !== undefined && <View style={styles.media}>{media}</View>}
       {note !== undefined && <View style={styles.note}>{note}</View>}
       {amount !== undefined && <View style={styles.end}>{amount}</View>}
       {pill !== undefined && <View style={styles.end}>{pill}</View>}
@@ -28,13 +29,14 @@ const heading = (label) =>
   );
 
 /** Headings above a list of `ListCard`, one for each part that its cards have. Phones show none. */
-export default function ListColumns({ title, details, note, amount, pill }) {
+export default function ListColumns({ title, details, media, note, amount, pill }) {
   if (!useWide()) return null;
   return (
     <View aria-hidden style={styles.headings}>
       <Columns
         title={heading(title)}
         details={details?.map(heading)}
+        media={heading(media)}
         note={heading(note)}
         amount={heading(amount)}
         pill={heading(pill)}
@@ -46,6 +48,8 @@ export default function ListColumns({ title, details, note, amount, pill }) {
 const styles = StyleSheet.create({
   headings: { paddingHorizontal: 17, marginBottom: -4 },
   text: { flex: 3 },
+  // The negative margin keeps rows with and without media the same height.
+  media: { width: 64, marginVertical: -8 },
   note: { flex: 2 },
   end: { width: 124, alignItems: 'flex-end' },
 });

@@ -10,7 +10,7 @@ export default function Pill({ label, tone = 'neutral', icon, outlined, style })
     <View
       style={[
         styles.pill,
-        outlined ? { borderColor: text } : { borderColor: tint, backgroundColor: tint },
+        outlined ? { borderColor: text } : { borderColor: `${text}22`, backgroundColor: tint },
         style,
       ]}
     >

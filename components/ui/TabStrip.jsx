@@ -1,14 +1,25 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themed } from '../../theme';
 import Icon from './Icon';
 import Tap from './Tap';
 import Text from './Text';
 
+// How much of the previous tab stays visible when the strip scrolls to the selected one.
+const SCROLL_MARGIN = 96;
+
 /** Underlined tabs within a screen, from `options` of `{ value, label, locked }`. */
 export default function TabStrip({ options, value, onChange }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const [offsetByTab, setOffsetByTab] = useState({});
+  const selectedOffset = offsetByTab[value] ?? 0;
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -21,6 +32,9 @@ export default function TabStrip({ options, value, onChange }) {
             role="tab"
             aria-selected={tab === value}
             onPress={() => onChange(tab)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetByTab((offsets) => ({ ...offsets, [tab]: layout.x }))
+            }
             style={[styles.tab, tab === value && styles.chosen]}
           >
             <Text variant="small" weight="semibold" color={tab === value ? 'link' : 'secondary'}>
@@ -43,7 +57,7 @@ const useStyles = themed(({ colors, size, space }) => ({
     flexGrow: 1,
     maxWidth: 170,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -8,6 +8,7 @@ export { default as Chips } from './Chips';
 export { default as DateField } from './fields/DateField';
 export { default as Empty } from './Empty';
 export { default as FieldFrame } from './fields/FieldFrame';
+export { default as FilterBar } from './FilterBar';
 export { default as Footer } from '../layout/Footer';
 export { default as Form } from './fields/Form';
 export { default as FormScreen } from '../layout/FormScreen';

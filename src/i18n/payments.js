@@ -144,7 +144,7 @@ export const payments = {
     deposits: 'Deposits held',
     excess: 'The balance includes %{amount} that was refunded beyond what was received.',
   },
-  summary: { outstanding: 'Outstanding', overdue: 'Overdue', received: 'Received this month' },
+  summary: { outstanding: 'Outstanding', overdue: 'Overdue', received: 'Received in %{month}' },
   ledger: {
     search: 'Search payments',
     period: 'Period',

@@ -44,5 +44,7 @@ export const reports = {
   invoices: { one: '1 invoice', other: '%{count} invoices' },
   owed: 'Total owed',
   owedOn: { one: '%{amount} owed on 1 invoice', other: '%{amount} owed on %{count} invoices' },
+  notOverdue: 'Not overdue',
+  overdueBy: '%{range} overdue',
   emptyBucket: 'Nothing is owed here',
 };

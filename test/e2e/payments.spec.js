@@ -91,7 +91,7 @@ test('100.00 and then 120.00 pay an invoice of 220.00 @check-06 @screens', async
   await back(page);
   await tab(page, 'Money').click();
   await see(button(page, /INV-0001/), 'Paid');
-  await button(page, /^Received this month/).click();
+  await button(page, /^Received in /).click();
   await expect(radio(page, 'This month')).toBeChecked();
 });
 

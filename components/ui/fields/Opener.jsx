@@ -24,5 +24,5 @@ const useStyles = themed(({ size, space }) => ({
     alignItems: 'center',
     gap: space.sm,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0, marginVertical: 10 },
 }));

@@ -1,7 +1,7 @@
 import Button from '../Button';
 import Stack from '../Stack';
 
-const half = { flex: 1 };
+const half = { flex: 1, paddingHorizontal: 8 };
 
 /** Two equal buttons, from the props of each: the way out, then the action. */
 export default function ButtonPair({ cancel, action }) {
