@@ -57,6 +57,8 @@ export default function Thumbnail({ evidence, children }) {
 
 const useStyles = themed(({ colors, radius, space }) => ({
   square: {
+    // A browser drops the click if the pressed placeholder is replaced by the loaded image.
+    pointerEvents: 'box-only',
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
