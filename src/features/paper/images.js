@@ -1,4 +1,5 @@
 // Images are embedded as data URIs, because the iOS print renderer cannot load file URLs.
+import { fromByteArray } from 'base64-js';
 import { once } from '../../../lib/once';
 import { dataUriOf, localPathOf } from '../../shared/media/openFile';
 
@@ -8,7 +9,6 @@ export const PHOTO_BUDGET_BYTES = 9_000_000;
 const BATCH_SIZE = 6;
 const MAX_RESIZE_ATTEMPTS = 4;
 const RESIZE_QUALITY = 70;
-const BASE64_CHUNK_BYTES = 8192;
 
 function nullIfNotArrived(error) {
   if (error.code === 'notArrived') return null;
@@ -18,16 +18,6 @@ function nullIfNotArrived(error) {
 /** Returns a `files` row as a data URI, or null if `file` is null or its bytes are unavailable. */
 export const readDataUri = async (store, file) =>
   file ? dataUriOf(store, file).catch(nullIfNotArrived) : null;
-
-function encodeBase64(bytes) {
-  const chunks = [];
-  for (let offset = 0; offset < bytes.length; offset += BASE64_CHUNK_BYTES) {
-    chunks.push(
-      String.fromCharCode.apply(null, bytes.subarray(offset, offset + BASE64_CHUNK_BYTES)),
-    );
-  }
-  return btoa(chunks.join(''));
-}
 
 /** Downscales `image` to at most `maxBytes`. Returns a data URI, or null if it does not decode. */
 async function downscaleJpeg(renderImage, image, maxBytes) {
@@ -42,7 +32,7 @@ async function downscaleJpeg(renderImage, image, maxBytes) {
     if (!result) return null;
     [output] = result.copies;
   }
-  return `data:image/jpeg;base64,${encodeBase64(output.bytes)}`;
+  return `data:image/jpeg;base64,${fromByteArray(output.bytes)}`;
 }
 
 // Holds one document's downscaled photos, so that sharing it again does not repeat the work.
