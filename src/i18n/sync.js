@@ -58,6 +58,9 @@ export const sync = {
     lost: 'Replaced by a newer edit',
     lostMessage:
       'This also changed on another device, and that version was kept. Choose which to use.',
+    departed: 'Moved to another project without your edit',
+    departedMessage:
+      'An admin moved this to a project that you are not on, and their version was kept. Tell them about any marks or notes that you added.',
     undone: 'Undone. %{reason}',
     undoneMessage: 'The server refused this, so it was undone on this device.',
     mine: 'Yours',

@@ -125,6 +125,23 @@ test('evidence moved out of a worker’s projects leaves their device, unless on
   expect(await columnOf(worker.store, 'files', 'ownerId')).toContain(uploaded.id);
 });
 
+test('a worker is notified when a move out of their projects overwrites their edit', async () => {
+  const { owner, worker, elm, oak } = await crew();
+  const photo = await addTinyPhoto(worker.store, elm);
+  await syncOnce(worker.store);
+  await uploadPending(worker.store);
+  await syncOnce(owner.store);
+  await describeEvidence(worker.store, photo.id, { note: 'North slope' });
+  await syncOnce(worker.store);
+
+  await moveEvidence(owner.store, [photo.id], oak);
+  await syncInOrder(owner, worker);
+
+  expect(await listDescribedNotices(worker.store)).toMatchObject([
+    { kind: 'departed', entityId: photo.id, mine: { note: 'North slope' }, theirs: null },
+  ]);
+});
+
 test('files that arrive ahead of their evidence survive a change of projects in mid-pull', async () => {
   let pagesLeft = Infinity;
   const { owner, worker, elm, oak, assign } = await crew({

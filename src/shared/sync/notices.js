@@ -1,6 +1,9 @@
-// A notice tells the user of work that did not stand. `lost` is an edit that a newer one replaced,
-// and `undone` a save that was taken back after a refusal. An edit is only `contested` until the
-// pull has ended and its rival is here to compare it with.
+// A notice reports a local change that the server did not keep. Its `kind` is one of:
+//
+//   contested  overwritten, and not yet compared with the server's version; hidden from the user
+//   lost       overwritten by a newer edit, which is stored in `theirs`
+//   departed   overwritten by an edit that moved the evidence out of this worker's projects
+//   undone     rejected by the server and rolled back on the device
 import { readAccess } from '../access/access';
 import { AMONG } from '../db/caches/accountRows';
 import { tables } from '../db/tables';

@@ -29,7 +29,8 @@ export async function finishPurge(store, paths) {
 async function drop(tx, name, condition, params = []) {
   const hidden = `select id from {${name}} where ${condition}`;
   await tx.run(
-    `delete from {sync_notices} where entity = '${name}' and entityId in (${hidden})`,
+    `delete from {sync_notices}
+     where entity = '${name}' and kind != 'departed' and entityId in (${hidden})`,
     params,
   );
   // With no version to go back to, discarding a queued edit removes its row.
@@ -88,6 +89,12 @@ export async function markDeparted(tx, ids) {
   await tx.run(`update {evidence} set projectId = '' where id ${AMONG}`, params);
   await tx.run(
     `update {outbox} set previous = json_set(previous, '$.projectId', '')
+     where entity = 'evidence' and entityId ${AMONG}`,
+    params,
+  );
+  // The worker can no longer read the winning version, so a lost edit is reported without it.
+  await tx.run(
+    `update {sync_notices} set kind = 'departed', theirs = null
      where entity = 'evidence' and entityId ${AMONG}`,
     params,
   );
