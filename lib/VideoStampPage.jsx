@@ -1,22 +1,20 @@
 'use dom';
 
+import { fromByteArray, toByteArray } from 'base64-js';
 import { useEffect, useEffectEvent } from 'react';
 import { overlayClip } from './videoOverlay';
 
 const PIECE_BYTES = 768 * 1024;
 
-const bytesOf = (base64) => Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
-const base64Of = (bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-
 /** Runs one job of videoStamp.js inside a phone's web view. It draws nothing. */
 export default function VideoStampPage({ overlay, readPiece, writePiece, onDone, onFailure }) {
   async function stamp() {
     const pieces = [];
-    for (let piece; (piece = await readPiece(pieces.length));) pieces.push(bytesOf(piece));
+    for (let piece; (piece = await readPiece(pieces.length));) pieces.push(toByteArray(piece));
     const copy = await overlayClip(new Blob(pieces), Uint8Array.from(overlay));
     if (!copy) return false;
     for (let at = 0; at < copy.length; at += PIECE_BYTES) {
-      await writePiece(base64Of(copy.subarray(at, at + PIECE_BYTES)));
+      await writePiece(fromByteArray(copy.subarray(at, at + PIECE_BYTES)));
     }
     return true;
   }
