@@ -10,6 +10,8 @@ const config = getDefaultConfig(__dirname);
 
 // The web bundle inlines the app's configuration, so cached output must not outlive a change to it.
 config.cacheVersion += JSON.stringify(appConfig());
+// Metro's default is a single worker on two cores.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [
   ...[config.resolver.blockList].flat(),
