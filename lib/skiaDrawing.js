@@ -10,7 +10,8 @@ const STROKE = 1;
 const ROUND = 1;
 const STRAIGHT_RGBA = { colorType: 4, alphaType: 3 };
 
-const PLATE = { fill: '#000000B8', stroke: '#FFFFFF8C' };
+// An opaque fill has the same contrast on any photo, and needs no alpha blending.
+const PLATE = { fill: '#000000', stroke: '#FFFFFF8C' };
 
 function roundedBox(x, y, width, height, radius) {
   'worklet';
