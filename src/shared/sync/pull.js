@@ -7,7 +7,7 @@ import { adoptStanding, readPlace, sameView, savePlace } from './place';
 import { markDeparted, sweep } from './purge';
 import { storePage } from './storePage';
 
-export const FULL_PACE = { pageRows: 2000, lanes: 4 };
+export const FULL_PACE = { pageRows: 2000, lanes: 5 };
 /** For a connection on which the full pace has timed out. */
 export const SLOW_PACE = { pageRows: 200, lanes: 1 };
 
